@@ -1,0 +1,46 @@
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+import { DEFAULT_FLUTE_FACTORS, mapFlutes } from '../domain/flute';
+import { UNITS } from '../domain/length';
+import { RANGES } from '../domain/limits';
+import { NUMBER_FORMATS, selectNumberFormat } from '../domain/numberFormat';
+import { THEME_PREFERENCES, type Settings } from '../domain/settings';
+import { createStoredNumberSchema } from '../domain/storedText';
+import { readPreference, writePreference } from './preferenceStorage';
+
+const percentageSchema = createStoredNumberSchema(RANGES.percentage);
+const fluteFactorsSchema = z.object(
+  mapFlutes((flute) => createStoredNumberSchema(RANGES.fluteFactor).catch(DEFAULT_FLUTE_FACTORS[flute])),
+);
+
+function readSetting<TName extends keyof Settings>(
+  name: TName,
+  schema: z.ZodType<Settings[TName]>,
+  fallback: Settings[TName],
+): Promise<Settings[TName]> {
+  return readPreference(`settings.${name}`, schema, fallback);
+}
+
+export async function readSettings(): Promise<Settings> {
+  const [{ currencySymbol, decimalSeparator, regionCode }] = getLocales();
+  return {
+    defaultUnit: await readSetting('defaultUnit', z.enum(UNITS), 'mm'),
+    currency: await readSetting('currency', z.string(), currencySymbol ?? '$'),
+    numberFormat: await readSetting(
+      'numberFormat',
+      z.enum(NUMBER_FORMATS),
+      selectNumberFormat(decimalSeparator, regionCode),
+    ),
+    defaultWastagePct: await readSetting('defaultWastagePct', percentageSchema, '5'),
+    defaultMarginPct: await readSetting('defaultMarginPct', percentageSchema, '15'),
+    fluteFactors: await readSetting('fluteFactors', fluteFactorsSchema, DEFAULT_FLUTE_FACTORS),
+    theme: await readSetting('theme', z.enum(THEME_PREFERENCES), 'system'),
+  };
+}
+
+/** Writes only the keys in `changes`. */
+export async function writeSettings(changes: Partial<Settings>): Promise<void> {
+  await Promise.all(
+    Object.entries(changes).map(([name, value]) => writePreference(`settings.${name}`, value)),
+  );
+}
