@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Divider } from './Card';
+import { QueryFallback, StateMessage } from './StateMessage';
+
+interface QueryListProps<TRecord> {
+  query: UseQueryResult<TRecord[]>;
+  /** Completes "Could not load …". */
+  subject: string;
+  emptyState: ComponentProps<typeof StateMessage>;
+  renderRecord: (record: TRecord) => ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A virtualised list of a query's records, with its empty, loading and failed states. */
+export function QueryList<TRecord extends { id: string }>({
+  query,
+  subject,
+  emptyState,
+  renderRecord,
+  onEndReached,
+}: QueryListProps<TRecord>): ReactNode {
+  if (!query.data) return <QueryFallback query={query} subject={subject} />;
+  if (query.data.length === 0) return <StateMessage {...emptyState} />;
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => renderRecord(item)}
+      ItemSeparatorComponent={Divider}
+      keyboardShouldPersistTaps="handled"
+      // The default keeps the previous first row at the top, which hides a record added before it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+    />
+  );
+}
