@@ -1,0 +1,1 @@
+export { CartonScreen as default } from '../../components/carton/CartonScreen';

@@ -1,0 +1,1 @@
+export { FluteFactorsScreen as default } from '../../components/settings/FluteFactorsScreen';

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { getCase } from '../../../test/cases';
+import { renderApp } from '../../../test/renderApp';
+
+async function renderReferenceCarton() {
+  const app = await renderApp('/calculators/carton');
+  await screen.findByTestId('field-length');
+  for (const [name, text] of Object.entries(getCase('reference-carton').fields)) {
+    fireEvent.changeText(screen.getByTestId(`field-${name}`), text);
+  }
+  return app;
+}
+
+test('prices the reference carton and saves it', async () => {
+  const { connection } = await renderReferenceCarton();
+  expect(screen.getByTestId('result-sheetSizeMm')).toHaveTextContent('1435 × 550 mm');
+  expect(screen.getByTestId('result-rollWeight')).toHaveTextContent('3,828.652 kg');
+  expect(screen.getByTestId('result-unitPrice')).toHaveTextContent('$21.03');
+
+  fireEvent.press(screen.getByTestId('action-save'));
+  await screen.findByText('Saved in History');
+  const rows = await connection.getAllAsync('SELECT summary FROM calculations');
+  expect(rows.map((row) => JSON.parse(row.summary).headline.value)).toEqual(['21.03']);
+});
+
+test('a key press re-renders no other input', async () => {
+  await renderReferenceCarton();
+  fireEvent.press(screen.getByTestId('option-ply-7'));
+  fireEvent.press(screen.getByTestId('option-basis-internal'));
+  screen.getAllByTestId(/^section-/).forEach((header) => fireEvent.press(header));
+
+  // A render gives the host element a new props object.
+  const listInputProps = () => screen.getAllByTestId(/^field-/).map((input) => input.props);
+  const testIds = listInputProps().map((props) => props.testID);
+  expect(testIds).toHaveLength(36);
+  for (const testId of testIds) {
+    const previousProps = listInputProps();
+    fireEvent.changeText(screen.getByTestId(testId), testId === 'field-reelWidth' ? '2000' : '21');
+    const renderedTestIds = listInputProps()
+      .filter((props) => !previousProps.includes(props))
+      .map((props) => props.testID);
+    expect(renderedTestIds).toEqual([testId]);
+  }
+});
+
+test('a late selection event does not transpose keypad digits', async () => {
+  await renderReferenceCarton();
+  const input = screen.getByTestId('field-length');
+  fireEvent(input, 'focus');
+  fireEvent(screen.getByTestId('key-1'), 'touchStart');
+  fireEvent(screen.getByTestId('key-2'), 'touchStart');
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
+  fireEvent(screen.getByTestId('key-3'), 'touchStart');
+  expect(input).toHaveDisplayValue('123');
+});
