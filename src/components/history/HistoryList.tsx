@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { HistoryFilter, HistoryListItem } from '../../store/domain/history';
+import { useHistory } from '../../store/queries/historyQueries';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { QueryFallback, StateMessage } from '../ui/StateMessage';
+import { createStylesHook } from '../ui/theme';
+import { centeredColumn, radius, spacing } from '../ui/tokens';
+import { DayHeading } from './DayHeading';
+import { RecordRow, type DeleteRequest } from './RecordRow';
+
+interface HistoryListProps {
+  filter: HistoryFilter;
+  onClearFilter: () => void;
+  onRequestDelete: (request: DeleteRequest) => void;
+}
+
+export const HistoryList = memo(function HistoryList({
+  filter,
+  onClearFilter,
+  onRequestDelete,
+}: HistoryListProps): ReactNode {
+  const styles = useStyles();
+  const query = useHistory(filter, useIsFocused());
+  const listRef = useRef<ComponentRef<typeof FlashList<HistoryListItem>>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  if (!query.data || (query.isError && query.data.items.length === 0))
+    return <QueryFallback query={query} subject="your records" />;
+  if (query.data.items.length === 0) {
+    return query.data.isFiltered ? (
+      <StateMessage
+        icon={SearchX}
+        title="No matching records"
+        message="Check the spelling, or remove a filter."
+      >
+        <Button label="Show all records" testID="action-clearFilters" onPress={onClearFilter} />
+      </StateMessage>
+    ) : (
+      <StateMessage
+        icon={Clock}
+        title="No saved records"
+        message="Save a calculation or a quotation, and you will find it here."
+      />
+    );
+  }
+  return (
+    <>
+      {query.isError && (
+        <View style={styles.column}>
+          <Notice tone="error" message="Could not load all of your records">
+            <Button
+              label="Retry"
+              variant="plain"
+              testID="action-retry"
+              onPress={() => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
+            />
+          </Notice>
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        testID="list-records"
+        data={query.data.items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => (
+          <View style={styles.column}>
+            {item.type === 'heading' ? (
+              <DayHeading timestamp={item.timestamp} />
+            ) : (
+              <View
+                style={[
+                  styles.cell,
+                  item.isFirstOfDay && styles.firstCell,
+                  item.isLastOfDay && styles.lastCell,
+                ]}
+              >
+                <RecordRow record={item.record} onRequestDelete={onRequestDelete} />
+              </View>
+            )}
+          </View>
+        )}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        // The default keeps the previous first row at the top, which hides a record added before it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={2}
+        // Cancelling a refetch would append the next page to stale ones.
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      />
+    </>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  content: { paddingBottom: spacing.lg },
+  column: { ...centeredColumn, paddingHorizontal: spacing.lg },
+  cell: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colors.border },
+  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastCell: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

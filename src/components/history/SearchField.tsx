@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_MULTILINE_TEXT_LENGTH } from '../../store/domain/limits';
+import { useFieldStyles } from '../form/fieldStyles';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { useColors } from '../ui/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
+
+interface SearchFieldProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox]}>
+      <View style={styles.icon}>
+        <Icon icon={Search} color="textMuted" />
+      </View>
+      <TextInput
+        testID="field-search"
+        role="searchbox"
+        aria-label="Search by title, size, customer, client, PO number or quotation number"
+        placeholder="Name, size, PO or quote no."
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        // Longer than any searched field, so cutting a huge paste changes no result.
+        maxLength={MAX_MULTILINE_TEXT_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        value={text}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[fieldStyles.input, fieldStyles.textInput]}
+      />
+      {text !== '' && (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          color="textMuted"
+          testID="action-clearSearch"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ icon: { paddingLeft: spacing.md } });
