@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOOLS } from '../../store/domain/calculation';
 import type { HistoryFilter } from '../../store/domain/history';
 import { formatLocalDate, getLocalDate, type LocalDate } from '../../store/domain/localDate';
+import { QUOTATION_STATUS_LABELS, QUOTATION_STATUSES } from '../../store/domain/quotation';
 import { TOOL_CATALOG } from '../tools/toolCatalog';
 import { DatePickerDialog } from '../ui/DatePickerDialog';
 import { OptionDialog } from '../ui/OptionDialog';
@@ -19,7 +20,9 @@ interface FilterProps<TValue> {
 
 const SOURCE_OPTIONS: Option<NonNullable<HistoryFilter['source']>>[] = [
   ...TOOLS.map((tool) => ({ value: tool, label: TOOL_CATALOG[tool].title })),
+  { value: 'quotation', label: 'Quotations' },
 ];
+const STATUS_OPTIONS = QUOTATION_STATUSES.map((value) => ({ value, label: QUOTATION_STATUS_LABELS[value] }));
 
 function OptionFilter<TValue extends string>({
   name,
@@ -94,6 +97,14 @@ export function FilterBar({
         options={SOURCE_OPTIONS}
         value={filter.source}
         onChange={(source) => onChange({ source })}
+      />
+      <OptionFilter
+        name="status"
+        label="Status"
+        dialogTitle="Quotation status"
+        options={STATUS_OPTIONS}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
       />
       <DateFilter
         name="fromDate"

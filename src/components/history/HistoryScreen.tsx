@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteCalculation } from '../../store/queries/calculationQueries';
+import { useDeleteQuotation } from '../../store/queries/quotationQueries';
 import { DeleteDialog } from '../ui/DeleteDialog';
 import { Screen } from '../ui/Screen';
 import { centeredColumn, spacing } from '../ui/tokens';
@@ -10,13 +11,22 @@ import type { DeleteRequest } from './RecordRow';
 import { SearchField } from './SearchField';
 import { useHistoryFilter } from './useHistoryFilter';
 
-function DeleteRecordDialog({ record, title, onClose }: DeleteRequest & { onClose: () => void }): ReactNode {
-  const deleteCalculation = useDeleteCalculation();
+const DELETE_MESSAGES = {
+  calculation: 'This cannot be undone. Quotations that use its price keep their lines.',
+  quotation: 'This cannot be undone. Its number will not be used again.',
+};
+
+function DeleteRecordDialog({
+  record,
+  subject,
+  onClose,
+}: DeleteRequest & { onClose: () => void }): ReactNode {
+  const deleteMutations = { calculation: useDeleteCalculation(), quotation: useDeleteQuotation() };
   return (
     <DeleteDialog
-      subject={record.content ? title : 'this unreadable record'}
-      message="This cannot be undone. Quotations that use its price keep their lines."
-      onDelete={() => deleteCalculation.mutateAsync(record.id)}
+      subject={subject}
+      message={DELETE_MESSAGES[record.kind]}
+      onDelete={() => deleteMutations[record.kind].mutateAsync(record.id)}
       onClose={onClose}
     />
   );

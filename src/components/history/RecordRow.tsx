@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
 import { getCalculationTitle } from '../../store/domain/calculation';
 import type { Formatter } from '../../store/domain/format';
 import type { HistoryRecord } from '../../store/domain/history';
+import { QUOTATION_STATUS_LABELS } from '../../store/domain/quotation';
 import { openTool, TOOL_CATALOG } from '../tools/toolCatalog';
 import type { RowContentProps } from '../ui/ListRow';
 import { showSnackbar } from '../ui/Snackbar';
@@ -11,7 +14,7 @@ import { SwipeableRow } from './SwipeableRow';
 
 export interface DeleteRequest {
   record: HistoryRecord;
-  title: string;
+  subject: string;
 }
 
 interface RecordRowProps {
@@ -27,6 +30,15 @@ function describeRecord({ kind, content }: HistoryRecord, formatter: Formatter):
       detail: `This ${kind} is damaged, or is from a newer version of Flutewise`,
     };
   }
+  if (kind === 'quotation') {
+    return {
+      icon: FileText,
+      title: content.clientName,
+      detail: [`Quotation ${content.number}`, content.poNumber].filter(Boolean).join(' · '),
+      value: formatter.formatFigure({ kind: 'amount', value: content.total }),
+      valueCaption: QUOTATION_STATUS_LABELS[content.status],
+    };
+  }
   const { icon, title: toolTitle } = TOOL_CATALOG[content.tool];
   const { detail, headline } = content.summary;
   return {
@@ -38,19 +50,28 @@ function describeRecord({ kind, content }: HistoryRecord, formatter: Formatter):
   };
 }
 
-function openRecord({ id, content }: HistoryRecord): void {
+function openRecord({ kind, id, content }: HistoryRecord): void {
   if (!content) showSnackbar('This record cannot be opened. It has been kept as it is.');
+  else if (kind === 'quotation') router.navigate(`/quotes/${id}`);
   else openTool(content.tool, id);
+}
+
+/** Names the record after "Delete". A quotation goes by its number, because a client can have many. */
+function getDeleteSubject({ kind, content }: HistoryRecord, rowTitle: string): string {
+  if (!content) return 'this unreadable record';
+  return kind === 'quotation' ? `quotation ${content.number}` : rowTitle;
 }
 
 /** Shows the stored figures in the record's own currency; nothing is recalculated. */
 export const RecordRow = memo(function RecordRow({ record, onRequestDelete }: RecordRowProps): ReactNode {
   const content = describeRecord(record, useFormatter(record.content?.currency));
+  const subject = getDeleteSubject(record, content.title);
   return (
     <SwipeableRow
       {...content}
+      deleteLabel={`Delete ${subject}`}
       onOpen={() => openRecord(record)}
-      onRequestDelete={() => onRequestDelete({ record, title: content.title })}
+      onRequestDelete={() => onRequestDelete({ record, subject })}
     />
   );
 });

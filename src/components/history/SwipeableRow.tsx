@@ -1,19 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { RowContent, type RowContentProps } from '../ui/ListRow';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme';
 import { spacing } from '../ui/tokens';
 
 interface SwipeableRowProps extends RowContentProps {
+  deleteLabel: string;
   onOpen: () => void;
   onRequestDelete: () => void;
 }
+
+/** Critically damped. The default spring takes a second to settle, and the row ignores presses until it has. */
+const SPRING_OPTIONS = { mass: 1, stiffness: 1600, damping: 80 };
 
 function DeleteHint(): ReactNode {
   return (
@@ -29,32 +33,40 @@ function DeleteHint(): ReactNode {
 const renderDeleteHint = (): ReactNode => <DeleteHint />;
 
 /** A swipe to the left does what the delete button does. The row never stays open, so a recycled row has no state. */
-export function SwipeableRow({ onOpen, onRequestDelete, ...content }: SwipeableRowProps): ReactNode {
+export function SwipeableRow({
+  deleteLabel,
+  onOpen,
+  onRequestDelete,
+  ...content
+}: SwipeableRowProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      animationOptions={SPRING_OPTIONS}
       renderRightActions={renderDeleteHint}
       childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onRequestDelete();
       }}
     >
-      {/* A swipe cancels gesture-handler's Pressable, but not React Native's. */}
       <Pressable
-        role="button"
         testID="row-record"
-        onPress={onOpen}
-        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+        // The row moves with the finger, so a swipe ends inside it and would also count as a press.
+        onPress={() => !isSwipingRef.current && onOpen()}
+        style={styles.target}
       >
         <RowContent {...content} />
       </Pressable>
       <IconButton
         icon={Trash}
-        label={`Delete ${content.title}`}
+        label={deleteLabel}
         color="textMuted"
         testID="action-deleteRecord"
         onPress={onRequestDelete}
@@ -66,7 +78,6 @@ export function SwipeableRow({ onOpen, onRequestDelete, ...content }: SwipeableR
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
   target: { flex: 1, paddingLeft: spacing.md },
-  pressed: { opacity: 0.6 },
   deleteHint: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { parseReadableRows } from '../domain/storedText';
 import { CALCULATION_LIST_COLUMNS, calculationListRowSchema } from './calculationRepository';
 import type { SqlConnection, SqlParameters } from './connection';
 import type { Database } from './database';
+import { QUOTATION_LIST_COLUMNS, quotationListRowSchema } from './quotationRepository';
 
 export const HISTORY_PAGE_SIZE = 50;
 
@@ -39,7 +40,7 @@ function joinFragments(fragments: readonly SqlFragment[], separator: string): Sq
 
 function listIncludedKinds({ source, status }: HistoryFilter): RecordKind[] {
   if (status || source === 'quotation') return ['quotation'];
-  return ['calculation'];
+  return source ? ['calculation'] : ['calculation', 'quotation'];
 }
 
 /** Reads only indexed columns, so a search scans an index and never the records' JSON. */
@@ -94,6 +95,7 @@ async function selectContents<TContent extends { id: string }>(
 const WHERE_ID_IS_LISTED = 'WHERE id IN (SELECT value FROM json_each(?))';
 const SELECT_CALCULATIONS = `SELECT ${CALCULATION_LIST_COLUMNS} FROM calculations ${WHERE_ID_IS_LISTED}
   AND json_valid(inputs) AND json_valid(outputs)`;
+const SELECT_QUOTATIONS = `SELECT ${QUOTATION_LIST_COLUMNS} FROM quotations ${WHERE_ID_IS_LISTED}`;
 
 /** Returns the records that match `filter` and follow `cursor`, newest first. */
 export function listHistoryPage(
@@ -109,9 +111,12 @@ export function listHistoryPage(
       calculationListRowSchema,
       keys,
     );
-    const records = keys.map(({ id, updatedAt: storedTimestamp }): HistoryRecord => {
+    const quotations = await selectContents(connection, SELECT_QUOTATIONS, quotationListRowSchema, keys);
+    const records = keys.map(({ kind, id, updatedAt: storedTimestamp }): HistoryRecord => {
       const updatedAt = timestampSchema.parse(storedTimestamp);
-      return { kind: 'calculation', id, updatedAt, content: calculations[id] ?? null };
+      return kind === 'calculation'
+        ? { kind, id, updatedAt, content: calculations[id] ?? null }
+        : { kind, id, updatedAt, content: quotations[id] ?? null };
     });
     return { records, nextCursor: keys[HISTORY_PAGE_SIZE - 1] ?? null };
   });

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import type { CalculationListItem, Tool } from './calculation';
 import { getLocalDate, type LocalDate } from './localDate';
+import type { QuotationListItem, QuotationStatus } from './quotation';
 
 export type RecordKind = 'calculation' | 'quotation';
 
@@ -9,7 +10,7 @@ export interface HistoryFilter {
   searchText: string;
   /** One tool's calculations, or quotations. */
   source: Tool | 'quotation' | null;
-  status: string | null;
+  status: QuotationStatus | null;
   /** Both dates are inclusive. */
   fromDate: LocalDate | null;
   toDate: LocalDate | null;
@@ -32,7 +33,8 @@ interface RecordOfKind<TKind extends RecordKind, TContent> {
   content: TContent | null;
 }
 
-export type HistoryRecord = RecordOfKind<'calculation', CalculationListItem>;
+export type HistoryRecord =
+  RecordOfKind<'calculation', CalculationListItem> | RecordOfKind<'quotation', QuotationListItem>;
 
 export type HistoryListItem =
   | { type: 'heading'; key: string; timestamp: number | null }
