@@ -8,11 +8,7 @@ import { StateMessage } from '../ui/StateMessage';
 export function NotFoundScreen(): ReactNode {
   return (
     <Screen title="Flutewise">
-      <StateMessage
-        icon={SearchX}
-        title="Page not found"
-        message="This link does not lead to anything in the app."
-      >
+      <StateMessage icon={SearchX} title="Page not found" message="The link may be old or mistyped.">
         <Button
           label="Go to calculators"
           variant="primary"

@@ -9,6 +9,7 @@ import { createFormatter } from '../../store/domain/format';
 import { useSettings } from '../../store/queries/settingsQueries';
 import { useStorageStartup } from '../../store/queries/startupQueries';
 import { FormatterContext } from '../ui/formatterContext';
+import { RootErrorBoundary } from './RootErrorBoundary';
 import { StorageFailureScreen } from './StorageFailureScreen';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -40,7 +41,9 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider preference={startup.theme}>
       {startup.status === 'ready' ? (
-        <RootStack />
+        <RootErrorBoundary>
+          <RootStack />
+        </RootErrorBoundary>
       ) : (
         <StorageFailureScreen
           isNewerVersion={startup.status === 'newerVersion'}

@@ -15,6 +15,11 @@ export async function readPreference<TValue>(
   return result.success ? result.data : fallback;
 }
 
+/** Writes `entries` in one native call, which is one transaction on Android. */
+export function writePreferences(entries: readonly [key: string, value: unknown][]): Promise<void> {
+  return AsyncStorage.multiSet(entries.map(([key, value]) => [key, JSON.stringify(value)]));
+}
+
 export function writePreference(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }

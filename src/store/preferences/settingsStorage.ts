@@ -6,7 +6,7 @@ import { RANGES } from '../domain/limits';
 import { NUMBER_FORMATS, selectNumberFormat } from '../domain/numberFormat';
 import { THEME_PREFERENCES, type Settings } from '../domain/settings';
 import { createStoredNumberSchema } from '../domain/storedText';
-import { readPreference, writePreference } from './preferenceStorage';
+import { readPreference, writePreferences } from './preferenceStorage';
 
 const percentageSchema = createStoredNumberSchema(RANGES.percentage);
 const fluteFactorsSchema = z.object(
@@ -39,8 +39,6 @@ export async function readSettings(): Promise<Settings> {
 }
 
 /** Writes only the keys in `changes`. */
-export async function writeSettings(changes: Partial<Settings>): Promise<void> {
-  await Promise.all(
-    Object.entries(changes).map(([name, value]) => writePreference(`settings.${name}`, value)),
-  );
+export function writeSettings(changes: Partial<Settings>): Promise<void> {
+  return writePreferences(Object.entries(changes).map(([name, value]) => [`settings.${name}`, value]));
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 /** The first element of every query key; a write invalidates by it. */
 export type QueryScope =
@@ -19,8 +19,10 @@ declare module '@tanstack/react-query' {
 }
 
 /** Storage is local and has one writer: nothing pauses offline, and only a write makes data stale. */
-export function createQueryClient(): QueryClient {
+export function createQueryClient(onError: (error: Error) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity },
       mutations: { networkMode: 'always' },
