@@ -105,7 +105,7 @@ export function calculateBlankLayout(
   const panelCentres = panels.map((panel, index) => (edges[index] ?? left) + (panel * scale) / 2);
   const panelXs = areLabelsInside
     ? panelCentres
-    : spreadCentres(panelCentres, panelLabelWidth + LABEL_GAP, width);
+    : spreadCentres(panelCentres, Math.min(panelLabelWidth + LABEL_GAP, width / panels.length), width);
   const panelY = areLabelsInside
     ? centreY
     : Math.max(getY(cutWidth / 2) + MARGIN + LABEL_HEIGHT / 2, Math.max(...sideYs) + LABEL_HEIGHT);

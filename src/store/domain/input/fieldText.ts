@@ -5,7 +5,7 @@ import { MAX_NUMERIC_TEXT_LENGTH } from '../limits';
 import { CANONICAL_FORMAT, swapSeparators, type NumberFormat } from '../numberFormat';
 import { normalizeNumericText } from './normalizeNumericText';
 import { parseDecimal, type DecimalParseOptions } from './parseDecimal';
-import { parseLength, type LengthParseOptions } from './parseLength';
+import { parseLength, splitLengthText, type LengthParseOptions } from './parseLength';
 
 /** Invalid text keeps its defect in the canonical format, so the schema reports the same error. */
 function canonicalizeInvalidText(text: string, numberFormat: NumberFormat): string {
@@ -44,7 +44,8 @@ export function convertEntryForDisplay(entry: LengthEntry, displayUnit: Unit): L
   const result = parseLength(entry.text, { numberFormat: CANONICAL_FORMAT, unit: entry.unit });
   if (!result.isValid) return entry;
   const { mm, numberText, unit } = result.value;
-  const text = unit === displayUnit ? numberText : formatPlainDecimal(convertFromMm(mm, displayUnit));
+  const isAlreadyInUnit = unit === displayUnit && splitLengthText(numberText, displayUnit).unit === unit;
+  const text = isAlreadyInUnit ? numberText : formatPlainDecimal(convertFromMm(mm, displayUnit));
   return { text, unit: displayUnit };
 }
 
@@ -58,7 +59,9 @@ const UNFINISHED_PATTERNS = [
 
 /** Tells whether more keys can still turn canonical `text` into a valid value. */
 export function isUnfinishedText(text: string): boolean {
-  return text.length <= MAX_NUMERIC_TEXT_LENGTH && UNFINISHED_PATTERNS.some((pattern) => pattern.test(text));
+  if (text.length > MAX_NUMERIC_TEXT_LENGTH) return false;
+  const { numberText } = splitLengthText(text, 'mm');
+  return UNFINISHED_PATTERNS.some((pattern) => pattern.test(numberText));
 }
 
 /** Tells whether one edit inserted several characters. `TextInput` has no paste event. */

@@ -29,20 +29,45 @@ function createState(textBeforeCaret: string, textAfterCaret = ''): EditState {
 /** Backspace deletes a unit, a fraction or a size separator whole, as one key entered it. */
 const LAST_TOKEN_PATTERN = /(\s?(mm|cm|in)|\s?\d+\/\d+|\s×\s|[^])$/i;
 
+function hasDigit(text: string): boolean {
+  return /\d/.test(normalizeNumericText(text));
+}
+
+function deleteBackward({ text, selection }: EditState, options: LengthParseOptions): EditState {
+  const textBefore = text.slice(0, selection.start);
+  const textAfter = text.slice(selection.end);
+  const isAtNumberEnd = !hasDigit(textAfter);
+  const hasSelection = selection.start !== selection.end;
+  const remainingText = hasSelection
+    ? textBefore
+    : textBefore.replace(isAtNumberEnd ? LAST_TOKEN_PATTERN : /[^]$/, '');
+  // A unit that follows the caret is deleted with the last digit.
+  if (remainingText === '' && isAtNumberEnd) return createState('');
+  // Deleting its fraction must not turn inches into millimetres.
+  const endsInFraction = textAfter === '' && /\/\d+$/.test(text);
+  return createState(
+    remainingText,
+    endsInFraction ? getRequiredSuffix(remainingText, 'in', options) : textAfter,
+  );
+}
+
 /** Replaces the last value in `text`, which can be a whole size, with a function of its inches. */
 function replaceLastInches(
   text: string,
   options: LengthParseOptions,
   formatValue: (inches: Decimal) => string,
 ): EditState {
-  const [, precedingText = '', lastText = ''] = /^([^]*[x×*] ?)?([^]*)$/i.exec(text) ?? [];
+  const [, precedingText = '', lastText = ''] = /^([^]*[x×*]\s?)?([^]*)$/i.exec(text) ?? [];
   const { numberText } = splitLengthText(normalizeNumericText(lastText), 'in');
   const result = parseLength(numberText, { ...options, unit: 'in' });
   if (!result.isValid && result.code !== 'required') return createState(text);
   const nextText = formatValue(result.isValid ? convertFromMm(result.value.mm, 'in') : ZERO);
-  // A whole number needs a suffix to stay in inches on a millimetre screen.
-  const suffix = splitLengthText(nextText, options.unit).unit === 'in' ? '' : ' in';
-  return createState(precedingText + nextText + suffix);
+  return createState(precedingText + nextText, getRequiredSuffix(nextText, 'in', options));
+}
+
+/** Returns the suffix that makes `numberText` read as `unit`; empty if it already does. */
+function getRequiredSuffix(numberText: string, unit: LengthUnit, options: LengthParseOptions): string {
+  return splitLengthText(numberText, options.unit).unit === unit ? '' : ` ${unit}`;
 }
 
 export function applyKeypadEdit(
@@ -52,30 +77,32 @@ export function applyKeypadEdit(
 ): EditState {
   const textBefore = text.slice(0, selection.start);
   const textAfter = text.slice(selection.end);
+  const isNumberSelected = !hasDigit(textBefore + textAfter);
   switch (edit.type) {
     case 'insert':
       return createState(textBefore + edit.text, textAfter);
     case 'backspace':
-      if (selection.start !== selection.end) return createState(textBefore, textAfter);
-      return createState(
-        textAfter ? textBefore.slice(0, -1) : textBefore.replace(LAST_TOKEN_PATTERN, ''),
-        textAfter,
-      );
+      return deleteBackward({ text, selection }, options);
     case 'clear':
       return createState('');
     case 'setFraction':
-      return replaceLastInches(textBefore + textAfter === '' ? '' : text, options, (inches) =>
+      return replaceLastInches(isNumberSelected ? '' : text, options, (inches) =>
         inches.lt(1) ? edit.fraction : `${inches.floor().toFixed()} ${edit.fraction}`,
       );
     case 'addSixteenth':
       return replaceLastInches(text, options, (inches) => {
-        const isOnTape = inches.times(64).isInteger();
-        return formatMixedNumber((isOnTape ? inches : inches.times(16).floor().div(16)).plus('0.0625'));
+        const isExactFraction = inches.times(64).isInteger();
+        return formatMixedNumber(
+          (isExactFraction ? inches : inches.times(16).floor().div(16)).plus('0.0625'),
+        );
       });
     case 'setUnit': {
+      // The number stays selected or keeps the caret, so the unit can be chosen before or after the digits.
       const { numberText } = splitLengthText(normalizeNumericText(text), options.unit);
-      const needsSuffix = numberText !== '' && splitLengthText(numberText, options.unit).unit !== edit.unit;
-      return createState(needsSuffix ? `${numberText} ${edit.unit}` : numberText);
+      return {
+        text: numberText + getRequiredSuffix(numberText, edit.unit, options),
+        selection: { start: isNumberSelected ? 0 : numberText.length, end: numberText.length },
+      };
     }
   }
 }
