@@ -41,7 +41,7 @@ export function BarResult({
         <ResultText
           name={name}
           value={value}
-          size="display"
+          size={prompt ? 'caption' : 'display'}
           weight="semibold"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.value}
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   value: { maxWidth: '100%' },
   promptButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  prompt: { flexGrow: 1, width: 80 },
+  prompt: { flexGrow: 1, width: 96 },
 });

@@ -16,6 +16,7 @@ import { LeaveGuard } from '../ui/LeaveGuard';
 import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
 import { FormatterContext, useFormatter } from '../ui/formatterContext';
+import { CalculatorInputProvider } from './CalculatorInputProvider';
 import { DraftWriter } from './DraftWriter';
 import { OriginNotice } from './OriginNotice';
 import { RecordDetailsSection } from './RecordDetailsSection';
@@ -86,7 +87,10 @@ export function CalculatorForm<TValues extends CommonValues>({
   );
   const footer = (
     <>
-      <ActionBar summary={barResult} hasSaveFailed={controller.hasSaveFailed}>
+      <ActionBar
+        summary={<CalculatorInputProvider>{barResult}</CalculatorInputProvider>}
+        hasSaveFailed={controller.hasSaveFailed}
+      >
         <BarButton
           label="Save"
           variant={calculator.createQuoteLine ? 'secondary' : 'primary'}
@@ -104,12 +108,14 @@ export function CalculatorForm<TValues extends CommonValues>({
       <KeypadContext value={keypadStore}>
         <Form form={controller.form}>
           <Screen title={title} headerActions={headerActions} footer={footer}>
-            <ScrollContainer>
-              <OriginNotice controller={controller} />
-              {keepsDraft && !isReopened && <DraftWriter tool={calculator.tool} controller={controller} />}
-              {children}
-              <RecordDetailsSection />
-            </ScrollContainer>
+            <CalculatorInputProvider isDeferred>
+              <ScrollContainer>
+                <OriginNotice controller={controller} />
+                {keepsDraft && !isReopened && <DraftWriter tool={calculator.tool} controller={controller} />}
+                {children}
+                <RecordDetailsSection />
+              </ScrollContainer>
+            </CalculatorInputProvider>
           </Screen>
           {isReopened && <EditGuard controller={controller} />}
           {controller.isChoosingSaveMode && (

@@ -1,6 +1,6 @@
-import { useStore } from 'zustand';
+import { use } from 'react';
 import type { Calculator, CommonValues } from '../../store/domain/calculators/calculator';
-import { useLiveFormContext } from '../form/Form';
+import { CalculatorInputContext } from './CalculatorInputProvider';
 
 export interface Evaluation<TInput, TResult> {
   input: TInput;
@@ -12,7 +12,7 @@ const evaluationsByInput = new WeakMap<object, unknown>();
 
 /** Returns the validated input of the surrounding `CalculatorScreen`, or null while a field is invalid. */
 export function useCalculatorInput<TInput extends CommonValues>(): TInput | null {
-  return useStore(useLiveFormContext().store, (state) => state.output as TInput | null);
+  return use(CalculatorInputContext) as TInput | null;
 }
 
 /** Returns the live input and result, or null while a field is invalid. Re-renders on every edit. */

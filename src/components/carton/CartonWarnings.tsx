@@ -14,6 +14,7 @@ import type { Decimal } from '../../store/domain/decimal';
 import type { Unit } from '../../store/domain/length';
 import { CARTON_DIMENSION_NAMES } from '../calculator/CartonSizeFields';
 import { useCalculatorInput, useCalculatorResult } from '../calculator/useCalculatorResult';
+import { useIsKeypadTarget } from '../form/keypadStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { showSnackbar } from '../ui/Snackbar';
@@ -83,11 +84,13 @@ function SwapWarning({
 
 export function SizeWarnings(): ReactNode {
   const evaluation = useCalculatorResult(cartonCalculator);
+  // A length is shorter than the width until its last digit is typed.
+  const isTypingLength = useIsKeypadTarget('length');
   if (!evaluation) return null;
   const { input, result } = evaluation;
   const likelyUnit = detectLikelyUnit(input);
   if (likelyUnit) return <UnitWarning input={input} likelyUnit={likelyUnit} />;
-  const saving = calculateSwapSaving(input, result);
+  const saving = isTypingLength ? null : calculateSwapSaving(input, result);
   return saving && <SwapWarning saving={saving} unitPrice={result.price?.unitPrice} />;
 }
 

@@ -23,7 +23,7 @@ function TargetOutcome(): ReactNode {
       <ResultRow
         label={isLoss ? 'Loss on the order' : 'Profit on the order'}
         name="targetOrderProfit"
-        value={target && formatAmount(target.orderProfit)}
+        value={target && formatAmount(target.orderProfit.abs())}
       />
       {price && isLoss && (
         <Notice

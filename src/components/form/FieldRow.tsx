@@ -5,8 +5,8 @@ import { spacing } from '../ui/tokens';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
 interface FieldRowControl {
-  /** Returns the function that removes the message. */
-  showMessage: (message: FieldMessageProps) => () => void;
+  /** The focused field's message goes first, where the keypad cannot hide it. Returns the function that removes it. */
+  showMessage: (message: FieldMessageProps, isFocused: boolean) => () => void;
   /** Keeps the row and its messages visible. Returns the function that ends that. */
   keepVisible: () => () => void;
 }
@@ -26,8 +26,8 @@ export function FieldRow({ children }: PropsWithChildren): ReactNode {
       scrollArea?.keepVisible(hasFocus ? rowRef.current : null);
     }
     return {
-      showMessage(message) {
-        setMessages((current) => [...current, message]);
+      showMessage(message, isFocused) {
+        setMessages((current) => (isFocused ? [message, ...current] : [...current, message]));
         return () => setMessages((current) => current.filter((candidate) => candidate !== message));
       },
       keepVisible() {

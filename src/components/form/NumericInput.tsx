@@ -52,9 +52,11 @@ export function NumericInput({
     } else if (command.type === 'openSystemKeyboard') {
       setIsSystemKeyboardRequested(true);
     } else {
-      const state = applyKeypadEdit(caret.getEditState(), command, { numberFormat, unit: switchUnit });
+      const previousState = caret.getEditState();
+      const state = applyKeypadEdit(previousState, command, { numberFormat, unit: switchUnit });
       caret.applyEditState(state);
-      onChangeText(state.text);
+      // A key that changes nothing must not store a converted length's rounded display.
+      if (command.type === 'insert' || state.text !== previousState.text) onChangeText(state.text);
     }
   }
 

@@ -1,5 +1,5 @@
-import { createContext } from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import { createContext, use } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { KeypadEdit } from '../../store/domain/input/keypadEdit';
 import type { LengthUnit } from '../../store/domain/length';
 
@@ -26,3 +26,9 @@ export function createKeypadStore(): KeypadStore {
 
 /** Numeric fields outside a provider use the system's decimal pad. */
 export const KeypadContext = createContext<KeypadStore | null>(null);
+
+export function useIsKeypadTarget(name: string): boolean {
+  const store = use(KeypadContext);
+  if (!store) throw new Error(`useIsKeypadTarget("${name}") requires a KeypadContext provider`);
+  return useStore(store, ({ target }) => target?.name === name);
+}

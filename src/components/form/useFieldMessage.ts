@@ -28,9 +28,10 @@ export function useFieldMessage({
   onCorrect,
 }: FieldMessageOptions): boolean {
   const row = use(FieldRowContext);
+  const isFocused = focusState === 'focused';
   // Every parse creates new error objects; as JSON, an unchanged error causes no render.
   const errorJson = useLiveFormState(({ errors, isSubmitRejected, shouldShowBlankErrors }) => {
-    const isBeingTyped = focusState === 'focused' && (isBlank || isUnfinished) && !isSubmitRejected;
+    const isBeingTyped = isFocused && (isBlank || isUnfinished) && !isSubmitRejected;
     const isAwaitingEntry = focusState === 'untouched' && isBlank && !shouldShowBlankErrors;
     return errors[name] && !isBeingTyped && !isAwaitingEntry ? JSON.stringify(errors[name]) : undefined;
   });
@@ -39,10 +40,13 @@ export function useFieldMessage({
   useLayoutEffect(() => {
     if (!errorJson) return;
     const testID = `error-${testName}`;
-    if (messageOverride) return row?.showMessage({ testID, message: messageOverride });
+    if (messageOverride) return row?.showMessage({ testID, message: messageOverride }, isFocused);
     const error: FieldError = JSON.parse(errorJson);
-    return row?.showMessage({ ...error, testID, label, onCorrect: (text) => applyCorrection(text) });
-  }, [row, errorJson, messageOverride, testName, label]);
+    return row?.showMessage(
+      { ...error, testID, label, onCorrect: (text) => applyCorrection(text) },
+      isFocused,
+    );
+  }, [row, errorJson, messageOverride, testName, label, isFocused]);
 
   return errorJson !== undefined;
 }

@@ -45,13 +45,9 @@ export function Dialog({
         behavior="padding"
         style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={ignoresBackdrop ? () => Keyboard.dismiss() : onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.sheet, hasList && styles.list, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <View
+          style={[styles.sheet, hasList && styles.listSheet, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
           <View style={styles.header}>
             <Text role="heading" size="title" weight="semibold" numberOfLines={3} style={styles.title}>
               {title}
@@ -73,6 +69,13 @@ export function Dialog({
           )}
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
+        {/* After the sheet, so that the first focusable element is inside the sheet. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoresBackdrop ? () => Keyboard.dismiss() : onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -82,11 +85,13 @@ const useStyles = createStylesHook((colors) => ({
   overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     ...centeredColumn,
+    zIndex: 1,
     flexShrink: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  listSheet: { flex: 1, maxHeight: 600 },
   list: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
   title: { flex: 1 },
