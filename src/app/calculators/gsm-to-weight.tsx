@@ -1,0 +1,1 @@
+export { GsmToWeightScreen as default } from '../../components/tools/GsmToWeightScreen';

@@ -1,0 +1,1 @@
+export { GsmScreen as default } from '../../components/tools/GsmScreen';

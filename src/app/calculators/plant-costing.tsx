@@ -1,0 +1,1 @@
+export { PlantCostingScreen as default } from '../../components/tools/PlantCostingScreen';

@@ -1,0 +1,1 @@
+export { ReelDiameterScreen as default } from '../../components/tools/ReelDiameterScreen';

@@ -1,0 +1,1 @@
+export { ReelToSheetsScreen as default } from '../../components/tools/ReelToSheetsScreen';

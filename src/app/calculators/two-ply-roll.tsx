@@ -1,0 +1,1 @@
+export { TwoPlyRollScreen as default } from '../../components/tools/TwoPlyRollScreen';
