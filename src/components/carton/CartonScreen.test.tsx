@@ -11,6 +11,10 @@ async function renderReferenceCarton() {
   return app;
 }
 
+function touchKey(label) {
+  fireEvent(screen.getByTestId(`key-${label}`), 'touchStart', { nativeEvent: { touches: [{}] } });
+}
+
 test('prices the reference carton and saves it', async () => {
   const { connection } = await renderReferenceCarton();
   expect(screen.getByTestId('result-sheetSizeMm')).toHaveTextContent('1435 × 550 mm');
@@ -47,9 +51,9 @@ test('a late selection event does not transpose keypad digits', async () => {
   await renderReferenceCarton();
   const input = screen.getByTestId('field-length');
   fireEvent(input, 'focus');
-  fireEvent(screen.getByTestId('key-1'), 'touchStart');
-  fireEvent(screen.getByTestId('key-2'), 'touchStart');
+  touchKey('1');
+  touchKey('2');
   fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
-  fireEvent(screen.getByTestId('key-3'), 'touchStart');
+  touchKey('3');
   expect(input).toHaveDisplayValue('123');
 });

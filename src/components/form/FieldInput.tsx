@@ -2,7 +2,7 @@ import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { hideSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
-import { useColors } from '../ui/theme';
+import { useInputThemeProps } from '../ui/theme';
 import { FieldRow, FieldRowContext } from './FieldRow';
 import { useLiveFormContext } from './Form';
 import { useFieldStyles } from './fieldStyles';
@@ -37,6 +37,7 @@ interface FieldInputProps
 
 const DEFAULT_MIN_WIDTH = 76;
 
+// Not wrapped in `memo`: React 19.2 does not update a `useEffectEvent` closure inside a memo component.
 function InputBox({
   name,
   label,
@@ -49,7 +50,7 @@ function InputBox({
   ...props
 }: FieldInputProps): ReactNode {
   const styles = useFieldStyles();
-  const colors = useColors();
+  const themeProps = useInputThemeProps();
   const { fontScale } = useWindowDimensions();
   const { inputs } = useLiveFormContext();
   const row = use(FieldRowContext);
@@ -99,8 +100,7 @@ function InputBox({
           autoFocus={props.autoFocus}
           autoComplete="off"
           placeholder={props.placeholder}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
+          {...themeProps}
           enterKeyHint={inputProps.multiline ? undefined : 'next'}
           // react-native-web does not read `submitBehavior`.
           blurOnSubmit={false}

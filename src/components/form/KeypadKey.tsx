@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, type ReactNode } from 'react';
-import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { createStylesHook } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, radius } from '../ui/tokens';
+import { useKeyActivation } from './useKeyActivation';
 
 interface KeypadKeyProps {
   /** Forms the test id `key-<name>`. */
@@ -21,13 +22,6 @@ interface KeypadKeyProps {
   onLongPress?: () => void;
 }
 
-/** A press that follows the end of a touch this closely belongs to that touch. */
-const TOUCH_PRESS_WINDOW_MS = 400;
-
-/**
- * Acts on touch start, which reaches every finger; `onPress` reaches only the first of two overlapping taps.
- * `onPress` remains for a mouse, a hardware keyboard and screen readers.
- */
 export function KeypadKey({
   name,
   label = name,
@@ -39,31 +33,16 @@ export function KeypadKey({
   onLongPress,
 }: KeypadKeyProps): ReactNode {
   const styles = useStyles();
-  const touchEndTimeRef = useRef(-Infinity);
-  const touchProps = {
-    onTouchStart() {
-      touchEndTimeRef.current = Infinity;
-      onActivate();
-    },
-    onTouchEnd: recordTouchEnd,
-    onTouchCancel: recordTouchEnd,
-  } satisfies ViewProps;
-
-  function recordTouchEnd(event: GestureResponderEvent): void {
-    touchEndTimeRef.current = event.timeStamp;
-  }
-
+  const activationProps = useKeyActivation(onActivate, !disabled && !actsOnRelease);
   return (
     <Pressable
       testID={`key-${name}`}
       aria-label={label}
-      tabIndex={-1}
+      // A browser's Tab key skips the keypad. On Android, -1 would also hide it from TalkBack's double tap.
+      tabIndex={Platform.select({ native: 0, default: -1 })}
       disabled={disabled}
       style={styles.target}
-      {...(disabled || actsOnRelease ? null : touchProps)}
-      onPress={(event) => {
-        if (event.timeStamp - touchEndTimeRef.current > TOUCH_PRESS_WINDOW_MS) onActivate();
-      }}
+      {...activationProps}
       onLongPress={onLongPress}
     >
       <View

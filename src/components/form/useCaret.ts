@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { Platform, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 import type { EditState, TextSelection } from '../../store/domain/input/keypadEdit';
 
 interface Caret {
@@ -15,10 +15,10 @@ interface Caret {
   inputProps: TextInputProps;
 }
 
-/** react-native-web selects in a timer, which can fire after the first key and make the second key replace it. */
-const SHOULD_SELECT_NATIVELY = Platform.select({ native: true, default: false });
-
-/** Tracks the selection of an input that both the keypad and the platform edit. */
+/**
+ * Tracks the selection of an input that both the keypad and the platform edit. It replaces `selectTextOnFocus`, which
+ * acts late (on Android's next layout, in react-native-web's timer), so that a second key could replace the first.
+ */
 export function useCaret(text: string): Caret {
   const editStateRef = useRef<EditState>({ text, selection: { start: 0, end: text.length } });
   const isActiveRef = useRef(false);
@@ -62,7 +62,7 @@ export function useCaret(text: string): Caret {
     },
     inputProps: {
       selection: requestedSelection,
-      selectTextOnFocus: SHOULD_SELECT_NATIVELY,
+
       onKeyPress: releaseSelection,
       onTouchStart: releaseSelection,
       onSelectionChange({ nativeEvent: { selection } }) {

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { centeredColumn, radius, spacing } from './tokens';
@@ -32,17 +33,10 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
       >
         <View
@@ -77,7 +71,7 @@ export function Dialog({
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

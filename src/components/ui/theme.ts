@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -16,5 +16,17 @@ export function createStylesHook<TStyles extends StyleSheet.NamedStyles<TStyles>
   const getStyles = memoize((colors: Colors) => StyleSheet.create<TStyles>(createStyles(colors)));
   return function useStyles() {
     return getStyles(useColors());
+  };
+}
+
+/** Themes a `TextInput`'s placeholder, caret and keyboard. The iOS caret takes the selection colour. */
+export function useInputThemeProps(): TextInputProps {
+  const scheme = use(ColorSchemeContext);
+  const { primary, textMuted } = colorsByScheme[scheme];
+  return {
+    placeholderTextColor: textMuted,
+    cursorColor: primary,
+    selectionColor: Platform.select({ ios: primary }),
+    keyboardAppearance: scheme,
   };
 }
