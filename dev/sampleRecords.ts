@@ -10,6 +10,7 @@ import type { Calculator, CommonValues } from '../src/store/domain/calculators/c
 import { cartonCalculator } from '../src/store/domain/calculators/carton/carton';
 import type { CartonValues } from '../src/store/domain/calculators/carton/cartonSchema';
 import { DEFAULT_FLUTE_FACTORS } from '../src/store/domain/flute';
+import type { RecordKind } from '../src/store/domain/history';
 import { getLocalDate } from '../src/store/domain/localDate';
 import { CANONICAL_FORMAT } from '../src/store/domain/numberFormat';
 import { QUOTATION_STATUSES, type QuotationValues } from '../src/store/domain/quotation';
@@ -78,22 +79,25 @@ export function createSampleQuotation(id: string, overrides: Partial<QuotationVa
   return { id, values, currency: SAMPLE_SETTINGS.currency, numberPrefix: 'Q-' };
 }
 
-/** Saves cartons and quotations in turn, two hours apart, the last at `endTime`. Record N has the id `sample-N`. */
+/** Saves records of `kinds` in turn, two hours apart, the last at `endTime`. Record N has the id `sample-N`. */
 export async function saveSampleRecords(
   database: Database,
   recordCount: number,
-  endTime = Date.now(),
+  {
+    endTime = Date.now(),
+    kinds = ['calculation', 'quotation'],
+  }: { endTime?: number; kinds?: RecordKind[] } = {},
 ): Promise<void> {
   for (let index = 1; index <= recordCount; index++) {
     const id = `sample-${index}`;
     const timestamp = endTime - (recordCount - index) * RECORD_INTERVAL_MS;
     const customer = `Sample Packaging Customer ${index}`;
-    if (index % 2 === 1) {
+    if (kinds[(index - 1) % kinds.length] === 'calculation') {
       const length = { text: String(300 + (index % 500)), unit: 'mm' } as const;
       await saveCalculation(database, createSampleCarton(id, { customer, length }), timestamp);
     } else {
       const values = { clientName: customer, poNumber: `PO-${index}`, date: getLocalDate(timestamp) };
-      const status = QUOTATION_STATUSES[(index / 2) % QUOTATION_STATUSES.length] ?? 'draft';
+      const status = QUOTATION_STATUSES[Math.floor(index / 2) % QUOTATION_STATUSES.length] ?? 'draft';
       await saveQuotation(database, createSampleQuotation(id, values), timestamp);
       await setQuotationStatus(database, { id, status }, timestamp);
     }

@@ -9,9 +9,7 @@ const DIMENSION_SEPARATOR_PATTERN = /(\d(?: ?(?:mm|cm|in|"))?) ?[x×*] ?(?=\d|$)
  * The round trip through upper case maps "ß" to "ss"; the final sigma is positional, so it is unified.
  */
 function foldText(text: string): string {
-  return deburr(text.normalize('NFKD').toLowerCase())
-    .toUpperCase()
-    .toLowerCase()
+  return deburr(text.normalize('NFKD').toLowerCase().toUpperCase().toLowerCase())
     .replace(/ς/g, 'σ')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
