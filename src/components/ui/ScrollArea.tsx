@@ -1,5 +1,20 @@
-import { createContext, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { centeredColumn, spacing } from './tokens';
 
 interface ScrollAreaControl {
@@ -9,9 +24,11 @@ interface ScrollAreaControl {
 
 export const ScrollAreaContext = createContext<ScrollAreaControl | null>(null);
 
-/** The scrolling column of a screen. It keeps the focused field above the keypad or the system keyboard. */
-export function ScrollArea({ children }: PropsWithChildren): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+/** Returns the column of `children`, which must start the scrolling content, and the props of its scroll view. */
+function useScrollColumn(
+  children: ReactNode,
+  scrollToOffset: (offset: number) => void,
+): { column: ReactElement; scrollProps: ScrollViewProps } {
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
@@ -25,35 +42,78 @@ export function ScrollArea({ children }: PropsWithChildren): ReactNode {
           const viewport = viewportRef.current;
           const minimumOffset = top + height + spacing.sm - viewport.height;
           const offset = Math.min(Math.max(viewport.offset, minimumOffset), top - spacing.sm);
-          if (offset !== viewport.offset) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+          if (offset !== viewport.offset) scrollToOffset(offset);
         });
       },
     }),
-    [],
+    [scrollToOffset],
   );
 
-  return (
-    <ScrollAreaContext value={control}>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={(event) => {
-          viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-        }}
-        onLayout={(event) => {
-          viewportRef.current.height = event.nativeEvent.layout.height;
-          control.keepVisible(targetRef.current);
-        }}
-      >
+  return {
+    column: (
+      <ScrollAreaContext value={control}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {children}
         </View>
-      </ScrollView>
-    </ScrollAreaContext>
+      </ScrollAreaContext>
+    ),
+    scrollProps: {
+      keyboardShouldPersistTaps: 'handled',
+      scrollEventThrottle: 16,
+      onScroll(event) {
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+      },
+      onLayout(event) {
+        viewportRef.current.height = event.nativeEvent.layout.height;
+        control.keepVisible(targetRef.current);
+      },
+    },
+  };
+}
+
+/** The scrolling column of a screen. It keeps the focused field above the keypad or the system keyboard. */
+export function ScrollArea({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToOffset = useCallback(
+    (y: number) => scrollViewRef.current?.scrollTo({ y, animated: false }),
+    [],
+  );
+  const { column, scrollProps } = useScrollColumn(children, scrollToOffset);
+  return (
+    <ScrollView {...scrollProps} ref={scrollViewRef}>
+      {column}
+    </ScrollView>
+  );
+}
+
+type ListScrollAreaProps<TItem> = PropsWithChildren<
+  Pick<FlatListProps<TItem>, 'data' | 'renderItem' | 'ListEmptyComponent'>
+>;
+
+/** A `ScrollArea` whose `children` are followed by a virtualised list. */
+export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollAreaProps<TItem>): ReactNode {
+  const listRef = useRef<FlatList<TItem>>(null);
+  const scrollToOffset = useCallback(
+    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
+  const { column, scrollProps } = useScrollColumn(children, scrollToOffset);
+  return (
+    // FlatList keeps its first rows mounted below a column of any height, so a screen reader can reach them.
+    <FlatList
+      {...listProps}
+      {...scrollProps}
+      ref={listRef}
+      ListHeaderComponent={column}
+      windowSize={5}
+      // Android takes the focus from an input that is clipped.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.list}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   content: { ...centeredColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  list: { ...centeredColumn, paddingBottom: spacing.sm },
 });

@@ -1,0 +1,1 @@
+export { DeckleScreen as default } from '../../components/tools/deckle/DeckleScreen';
