@@ -46,12 +46,16 @@ function AdditionsSection(): ReactNode {
 }
 
 function LayerTableSection(): ReactNode {
-  const { formatPlain, formatGsm, formatGrams, formatPrice, formatLengths } = useFormatter();
+  const { formatPlain, formatFixed, formatGsm, formatGrams, formatPrice, formatLengths } = useFormatter();
   const { input, result } = useCalculatorResult(plantCostingCalculator) ?? {};
   const { size, board, price, layerWeightsKg, boxWeightKg } = result ?? {};
   const columns = [
     { name: 'gsm', heading: 'GSM', values: board?.layers.map((layer) => formatPlain(layer.effectiveGsm)) },
-    { name: 'weight', heading: 'Weight', values: layerWeightsKg?.map(formatGrams) },
+    {
+      name: 'weight',
+      heading: 'Grams',
+      values: layerWeightsKg?.map((weightKg) => formatFixed(weightKg.times(1000), 1)),
+    },
     {
       name: 'cost',
       heading: 'Cost',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { twoPlyRollCalculator, type RollMode } from '../../store/domain/calculators/twoPlyRoll';
+import { FLUTES, type Flute } from '../../store/domain/flute';
 import type { Price } from '../../store/domain/pricing';
 import { BarResult } from '../calculator/BarResult';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
-import { FLUTE_OPTIONS } from '../calculator/LayerSelect';
 import { ResultRow } from '../calculator/ResultRow';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { DecimalField, MoneyField } from '../form/DecimalField';
@@ -20,6 +20,8 @@ const MODE_OPTIONS: Option<RollMode>[] = [
   { value: 'gsm', label: 'GSM' },
   { value: 'reelWeight', label: 'Reel weight' },
 ];
+
+const FLUTE_OPTIONS = FLUTES.map((flute) => ({ value: flute, label: flute }));
 
 function RollBarResult(): ReactNode {
   const { formatPrice } = useFormatter();
@@ -135,6 +137,26 @@ function RollSection(): ReactNode {
   );
 }
 
+function BoardSection(): ReactNode {
+  const [flute] = useFieldValue<Flute>('flute');
+  return (
+    <Card>
+      <CardHeader title="Board">
+        <OptionField name="flute" label="Flute" options={FLUTE_OPTIONS} />
+      </CardHeader>
+      <FieldRow>
+        <DecimalField name="linerGsm" label="Liner" unitLabel="GSM" minWidth={110} />
+        <MoneyField name="linerRatePerKg" label="Liner rate" per="kg" minWidth={110} />
+      </FieldRow>
+      <FieldRow>
+        <DecimalField name="fluteGsm" label={`${flute} flute`} unitLabel="GSM" minWidth={110} />
+        <MoneyField name="fluteRatePerKg" label={`${flute} flute rate`} per="kg" minWidth={110} />
+      </FieldRow>
+      <GsmResults />
+    </Card>
+  );
+}
+
 export function TwoPlyRollScreen(): ReactNode {
   return (
     <CalculatorScreen
@@ -143,19 +165,7 @@ export function TwoPlyRollScreen(): ReactNode {
       barResult={<RollBarResult />}
     >
       <RollSection />
-      <Card>
-        <CardHeader title="Paper" />
-        <OptionField name="flute" label="Flute" options={FLUTE_OPTIONS} />
-        <FieldRow>
-          <DecimalField name="linerGsm" label="Liner" unitLabel="GSM" minWidth={110} />
-          <MoneyField name="linerRatePerKg" label="Liner rate" per="kg" minWidth={110} />
-        </FieldRow>
-        <FieldRow>
-          <DecimalField name="fluteGsm" label="Flute" unitLabel="GSM" minWidth={110} />
-          <MoneyField name="fluteRatePerKg" label="Flute rate" per="kg" minWidth={110} />
-        </FieldRow>
-        <GsmResults />
-      </Card>
+      <BoardSection />
       <Card>
         <CardHeader title="Pricing" />
         <FieldRow>

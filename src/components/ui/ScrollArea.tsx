@@ -80,7 +80,7 @@ export function ScrollArea({ children }: PropsWithChildren): ReactNode {
   );
   const { column, scrollProps } = useScrollColumn(children, scrollToOffset);
   return (
-    <ScrollView {...scrollProps} ref={scrollViewRef}>
+    <ScrollView {...scrollProps} ref={scrollViewRef} contentContainerStyle={styles.container}>
       {column}
     </ScrollView>
   );
@@ -105,6 +105,7 @@ export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollArea
       {...scrollProps}
       ref={listRef}
       ListHeaderComponent={column}
+      ListHeaderComponentStyle={styles.container}
       windowSize={5}
       // Android takes the focus from an input that is clipped.
       removeClippedSubviews={false}
@@ -114,6 +115,8 @@ export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollArea
 }
 
 const styles = StyleSheet.create({
+  // In a column container, Chromium lays out every card again on any text change.
+  container: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
   content: { ...centeredColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   list: { ...centeredColumn, paddingBottom: spacing.sm },
 });

@@ -6,7 +6,7 @@ import {
   type DeckleResult,
 } from '../../../store/domain/calculators/deckle/deckleSearch';
 import { Decimal } from '../../../store/domain/decimal';
-import type { Unit } from '../../../store/domain/length';
+import { formatTapeInches, type Unit } from '../../../store/domain/length';
 import { ResultText } from '../../calculator/ResultText';
 import { useFieldValue } from '../../form/Form';
 import { Card, CardHeader } from '../../ui/Card';
@@ -18,6 +18,12 @@ import { spacing } from '../../ui/tokens';
 import { useDeckleResult } from './useDeckleResult';
 
 const captionProps = { size: 'caption', color: 'textMuted' } as const;
+
+/** Knives are set with a tape measure, so fractional inches are also shown as fractions. */
+function TapeWidths({ widthsMm }: Pick<Combination, 'widthsMm'>): ReactNode {
+  const text = widthsMm.map((mm) => formatTapeInches(mm)).join(' + ');
+  return text.includes('/') && <Text size="caption">{`${text} in`}</Text>;
+}
 
 const CombinationRow = memo(function CombinationRow({
   combination,
@@ -51,6 +57,7 @@ const CombinationRow = memo(function CombinationRow({
           color="primary"
         />
       </View>
+      {unit === 'in' && <TapeWidths widthsMm={combination.widthsMm} />}
       <View style={styles.line}>
         <Text {...captionProps}>
           {renderLength('reelWidth', 'Reel', combination.reelWidthMm)}

@@ -23,8 +23,8 @@ import { Card, CardHeader } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/tokens';
 
-const COLUMN_COUNT = 2;
-const MIN_CELL_WIDTH = 124;
+/** The narrowest window in which two fields such as "15 11/16 in" are legible side by side. */
+const TWO_COLUMN_WINDOW_WIDTH = 360;
 
 interface WidthListSectionProps {
   name: WidthListName;
@@ -41,7 +41,8 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
   // A new object per addition, so that adding at the same index again moves the focus again.
   const [addedField, setAddedField] = useState<{ name: string }>();
   const [isAddRefused, setIsAddRefused] = useState(false);
-  const cellStyle = [styles.cell, { flexBasis: MIN_CELL_WIDTH * useWindowDimensions().fontScale }];
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= TWO_COLUMN_WINDOW_WIDTH * fontScale ? 2 : 1;
 
   useEffect(() => {
     if (addedField) inputs.focusFirst([addedField.name]);
@@ -63,7 +64,7 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
   }
 
   const renderCell = (index: number): ReactNode => (
-    <View key={index} style={cellStyle}>
+    <View key={index} style={styles.cell}>
       <LengthField name={`${name}.${index}`} label={`${upperFirst(entryName)} ${index + 1}`} isLabelHidden />
       {entryCount > 1 && (
         <IconButton
@@ -82,10 +83,10 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
     <Card>
       <CardHeader title={title} />
       <View style={styles.rows}>
-        {chunk(range(entryCount), COLUMN_COUNT).map((indexes, rowIndex) => (
+        {chunk(range(entryCount), columnCount).map((indexes, rowIndex) => (
           <FieldRow key={rowIndex}>
             {indexes.map(renderCell)}
-            {indexes.length < COLUMN_COUNT && <View style={cellStyle} />}
+            {indexes.length < columnCount && <View style={styles.cell} />}
           </FieldRow>
         ))}
         {isAddRefused && entryCount >= maxCount && (
@@ -99,6 +100,6 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
-  cell: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  cell: { flex: 1, flexDirection: 'row' },
   removeButton: { marginTop: 2 },
 });
