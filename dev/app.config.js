@@ -7,5 +7,6 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
 };
