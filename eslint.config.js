@@ -43,11 +43,22 @@ module.exports = defineConfig([
         {
           basePath: __dirname,
           zones: [
-            { target: ['./src', './index.tsx'], from: ['./dev', './test', './e2e'] },
-            { target: ['./src/components', './src/store'], from: './src/app' },
+            {
+              target: ['./src', './index.tsx'],
+              from: ['./dev', './node_modules/flutewise-dev', './test', './e2e'],
+            },
+            { target: './src', from: './src/store/services/deviceServices.ts', message: 'Call useServices.' },
+            { target: ['./src/components', './src/store'], from: ['./src/app', './src/AppRoot.tsx'] },
             { target: './src/store', from: './src/components' },
             { target: './src/app', from: './src/store' },
-            { target: './src/components', from: ['./src/store/database', './src/store/preferences'] },
+            {
+              target: './src/components',
+              from: [
+                './src/store/database',
+                './src/store/preferences',
+                './src/store/services/sqliteConnection.ts',
+              ],
+            },
             { target: './src/store/domain', from: './src/store', except: ['./domain'] },
           ],
         },
@@ -55,7 +66,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/components/**/*.{ts,tsx}'],
+    files: ['src/{app,components}/**/*.{ts,tsx}'],
     ignores: testFiles,
     rules: restrictImports(
       '^(expo-sqlite|expo-file-system|@react-native-async-storage)',
@@ -63,8 +74,11 @@ module.exports = defineConfig([
     ),
   },
   {
-    files: ['src/store/domain/**/*.ts'],
+    files: ['src/store/domain/**/*.{ts,tsx}'],
     ignores: testFiles,
-    rules: restrictImports('^(@?react|@?expo|@tanstack|zustand)', 'store/domain holds pure functions only.'),
+    rules: restrictImports(
+      '^(@?react|@?expo|@hookform|@shopify|@tanstack|lucide|zustand)',
+      'store/domain holds pure functions only.',
+    ),
   },
 ]);
