@@ -10,7 +10,7 @@ import {
   type Tool,
 } from '../domain/calculation';
 import { UNITS } from '../domain/length';
-import { createSearchText } from '../domain/searchText';
+import { createSearchText, listSearchForms } from '../domain/searchText';
 import { jsonTextSchema, parseReadableRows } from '../domain/storedText';
 import type { Database } from './database';
 
@@ -68,6 +68,36 @@ export async function listRecentCalculations(
     ]),
   );
   return parseReadableRows(calculationListRowSchema, rows);
+}
+
+export type CalculationCursor = Pick<CalculationListItem, 'updatedAt' | 'id'>;
+
+interface PricedCalculationRequest {
+  currency: string;
+  searchText: string;
+  pageSize: number;
+  cursor: CalculationCursor | null;
+}
+
+/** Lists the calculations that have a price in `currency`, newest first. */
+export async function listPricedCalculations(
+  database: Database,
+  { currency, searchText, pageSize, cursor }: PricedCalculationRequest,
+): Promise<{ records: CalculationListItem[]; nextCursor: CalculationCursor | null }> {
+  const searchForms = listSearchForms(searchText);
+  const searchCondition = searchForms.map(() => 'instr(search_text, ?)').join(' OR ') || 'TRUE';
+  const rows = await database.read((connection) =>
+    connection.getAllAsync<CalculationCursor>(
+      `SELECT ${CALCULATION_LIST_COLUMNS} FROM calculations
+       WHERE (updated_at, id) < (?, ?) AND (${searchCondition}) AND currency = ? AND quote_line IS NOT NULL
+       ORDER BY updated_at DESC, id DESC LIMIT ?`,
+      [cursor?.updatedAt ?? Number.MAX_SAFE_INTEGER, cursor?.id ?? '', ...searchForms, currency, pageSize],
+    ),
+  );
+  return {
+    records: parseReadableRows(calculationListRowSchema, rows),
+    nextCursor: rows[pageSize - 1] ?? null,
+  };
 }
 
 /** Inserts `calculation`, or updates the record that has its id. */

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { Decimal, sumDecimals, takePercentage } from './decimal';
 import { addLocalDays, type LocalDate } from './localDate';
 import { calculateLineTotal, roundAmount } from './money';
@@ -97,13 +98,17 @@ export function calculateQuoteLineTotal(line: Pick<QuoteLine, 'quantity' | 'unit
 }
 
 /** The one source of totals for the editor, the list and the PDF. Tax is rounded once, on the subtotal. */
+export function calculateTotals(lineTotals: readonly Decimal[], taxPct: Decimal): QuotationTotals {
+  const subtotal = sumDecimals(lineTotals);
+  const tax = roundAmount(takePercentage(subtotal, taxPct));
+  return { subtotal, tax, total: subtotal.plus(tax) };
+}
+
 export function calculateQuotationTotals({
   lines,
   taxPct,
 }: Pick<QuotationValues, 'lines' | 'taxPct'>): QuotationTotals {
-  const subtotal = sumDecimals(lines.map(calculateQuoteLineTotal));
-  const tax = roundAmount(takePercentage(subtotal, new Decimal(taxPct)));
-  return { subtotal, tax, total: subtotal.plus(tax) };
+  return calculateTotals(lines.map(calculateQuoteLineTotal), new Decimal(taxPct));
 }
 
 export function getValidUntilDate({
@@ -111,4 +116,25 @@ export function getValidUntilDate({
   validityDays,
 }: Pick<QuotationValues, 'date' | 'validityDays'>): LocalDate {
   return addLocalDays(date, Number(validityDays));
+}
+
+export function isSameLine(line: QuoteLine, other: QuoteLine | undefined): boolean {
+  return (
+    line.id === other?.id &&
+    line.description === other.description &&
+    line.quantity === other.quantity &&
+    line.unitPrice === other.unitPrice
+  );
+}
+
+/** Runs on every key press, so the lines are compared by member instead of by a deep traversal. */
+export function hasSameValues(
+  { lines, ...fields }: QuotationValues,
+  { lines: otherLines, ...otherFields }: QuotationValues,
+): boolean {
+  return (
+    isEqual(fields, otherFields) &&
+    lines.length === otherLines.length &&
+    lines.every((line, index) => isSameLine(line, otherLines[index]))
+  );
 }

@@ -1,17 +1,28 @@
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useId } from 'react';
 import {
   deleteCalculation,
   getCalculation,
   getLatestCalculation,
+  listPricedCalculations,
   listRecentCalculations,
   saveCalculation,
+  type CalculationCursor,
 } from '../database/calculationRepository';
 import { listPapers } from '../database/paperRepository';
 import type { CalculationContent, CalculationListItem, Tool } from '../domain/calculation';
 import type { CalculatorSources } from '../domain/calculators/openCalculator';
 import { readDraft, writeDraft } from '../preferences/draftStorage';
 import { useDatabase, useDatabaseMutation } from './databaseQueries';
+
+const PAGE_SIZE = 50;
 
 /** Reads storage once per mounted screen, so that a later write never replaces a form that is being edited. */
 export function useCalculatorSources(
@@ -42,6 +53,23 @@ export function useRecentCalculations(tool: Tool, limit: number): UseQueryResult
   return useQuery({
     queryKey: ['calculations', 'recent', tool, limit],
     queryFn: () => listRecentCalculations(database, tool, limit),
+  });
+}
+
+export function usePricedCalculations(
+  currency: string,
+  searchText: string,
+): UseInfiniteQueryResult<CalculationListItem[]> {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey: ['calculations', 'priced', currency, searchText],
+    initialPageParam: null as CalculationCursor | null,
+    queryFn: ({ pageParam }) =>
+      listPricedCalculations(database, { currency, searchText, pageSize: PAGE_SIZE, cursor: pageParam }),
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.records),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
   });
 }
 

@@ -1,14 +1,17 @@
 import {
   useInfiniteQuery,
+  useQuery,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Database } from '../database/database';
 import {
   deleteQuotation,
+  getNextSequence,
   listQuotations,
   saveQuotation,
   setQuotationStatus,
@@ -16,6 +19,7 @@ import {
   type QuotationWrite,
 } from '../database/quotationRepository';
 import type { Quotation, QuotationListItem } from '../domain/quotation';
+import { readCompanyProfile } from '../preferences/companyProfileStorage';
 import { useDatabase, useDatabaseMutation } from './databaseQueries';
 
 type QuotationRecords = QuotationPage['records'];
@@ -24,19 +28,31 @@ const PAGE_SIZE = 50;
 const LIST_QUERY_KEY = ['quotations', 'list'] as const;
 
 /**
- * Every quotation, newest first. The query is static, so that a write does not refetch every loaded page;
- * each write patches its own row into the cache instead.
+ * Lists every quotation, or the drafts in `draftCurrency`, newest first. The query is static, so that a write
+ * does not refetch every loaded page; each write patches its own row into the cache instead.
  */
-export function useQuotationList(): UseInfiniteQueryResult<QuotationRecords> {
+export function useQuotationList(draftCurrency?: string): UseInfiniteQueryResult<QuotationRecords> {
   const database = useDatabase();
+  const isFullList = draftCurrency === undefined;
   return useInfiniteQuery({
-    queryKey: LIST_QUERY_KEY,
+    queryKey: isFullList ? LIST_QUERY_KEY : ['quotations', 'drafts', draftCurrency],
     staleTime: 'static',
+    gcTime: 0,
     initialPageParam: undefined as number | undefined,
-    queryFn: ({ pageParam }) => listQuotations(database, { pageSize: PAGE_SIZE, beforeSequence: pageParam }),
+    queryFn: ({ pageParam }) =>
+      listQuotations(database, { pageSize: PAGE_SIZE, beforeSequence: pageParam, draftCurrency }),
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.records),
+    select: flattenPages,
   });
+}
+
+function flattenPages({ pages }: InfiniteData<QuotationPage>): QuotationRecords {
+  return pages.flatMap((page) => page.records);
+}
+
+export function useNextSequence(): UseQueryResult<number> {
+  const database = useDatabase();
+  return useQuery({ queryKey: ['quotations', 'nextSequence'], queryFn: () => getNextSequence(database) });
 }
 
 function patchList(
@@ -72,17 +88,17 @@ function createReplacePatch(item: QuotationListItem): (records: QuotationRecords
   return (records) => records.map((record) => (record.id === item.id ? item : record));
 }
 
-export function useSaveQuotation(): UseMutationResult<
-  QuotationListItem,
-  Error,
-  QuotationWrite & { isNew: boolean }
-> {
-  return useQuotationMutation<QuotationWrite & { isNew: boolean }, QuotationListItem>(
-    saveQuotation,
-    (item, { isNew }) =>
-      isNew
-        ? (records, pageIndex) => (pageIndex === 0 ? [item, ...records] : records)
-        : createReplacePatch(item),
+type SaveRequest = Omit<QuotationWrite, 'numberPrefix'> & { isNew: boolean };
+
+async function saveWithCompanyPrefix(database: Database, request: SaveRequest): Promise<QuotationListItem> {
+  return saveQuotation(database, { ...request, numberPrefix: (await readCompanyProfile()).quotePrefix });
+}
+
+export function useSaveQuotation(): UseMutationResult<QuotationListItem, Error, SaveRequest> {
+  return useQuotationMutation(saveWithCompanyPrefix, (item, { isNew }) =>
+    isNew
+      ? (records, pageIndex) => (pageIndex === 0 ? [item, ...records] : records)
+      : createReplacePatch(item),
   );
 }
 

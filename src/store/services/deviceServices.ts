@@ -1,5 +1,8 @@
 import { DeviceDatePicker } from './DeviceDatePicker';
+import { DeviceDocumentPreview } from './DeviceDocumentPreview';
 import { deviceCrashSink } from './crashSink';
+import { deviceImageService } from './imageService';
+import { devicePdfService } from './pdfService';
 import type { Services } from './services';
 import { openSqliteConnection } from './sqliteConnection';
 
@@ -7,4 +10,7 @@ export const deviceServices: Services = {
   openConnection: openSqliteConnection,
   crashSink: deviceCrashSink,
   DatePicker: DeviceDatePicker,
+  DocumentPreview: DeviceDocumentPreview,
+  pdf: devicePdfService,
+  images: deviceImageService,
 };

@@ -1,0 +1,1 @@
+export { QuotationScreen as default } from '../../../components/quotes/QuotationScreen';

@@ -1,0 +1,59 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactNode } from 'react';
+import { getCalculationTitle, type CalculationListItem } from '../../store/domain/calculation';
+import { formatRelativeDay } from '../../store/domain/localDate';
+import { usePricedCalculations } from '../../store/queries/calculationQueries';
+import { SearchField } from '../history/SearchField';
+import { useHistoryFilter } from '../history/useHistoryFilter';
+import { TOOL_CATALOG } from '../tools/toolCatalog';
+import { Dialog } from '../ui/Dialog';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { useFormatter } from '../ui/formatterContext';
+import { PagedQueryList } from './PagedQueryList';
+
+interface CalculationPickerProps {
+  onPick: (calculation: CalculationListItem) => void;
+  onClose: () => void;
+}
+
+/** Offers the saved calculations that have a price in the surrounding formatter's currency. */
+export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): ReactNode {
+  const { currency, numberFormat, formatFigure, localizeText } = useFormatter();
+  const { filter, typedText, changeTypedText } = useHistoryFilter();
+  const query = usePricedCalculations(currency, filter.searchText);
+  return (
+    <Dialog title="Add a saved calculation" hasList onClose={onClose}>
+      <SearchField text={typedText} onChangeText={changeTypedText} />
+      <Text size="caption" color="textMuted">
+        Prices are as saved. For today’s paper rates, open the calculation and tap Add to Quote.
+      </Text>
+      <PagedQueryList
+        query={query}
+        subject="your calculations"
+        emptyState={{
+          icon: Calculator,
+          title: filter.searchText ? 'No matching calculations' : 'No priced calculations',
+          message: `Calculations saved with a price in ${currency} are listed here.`,
+        }}
+        renderRecord={(calculation) => (
+          <ListRow
+            testID="row-calculation"
+            icon={TOOL_CATALOG[calculation.tool].icon}
+            title={getCalculationTitle(calculation, numberFormat)}
+            detail={[calculation.customer, localizeText(calculation.summary.detail)]
+              .filter(Boolean)
+              .join(' · ')}
+            value={
+              calculation.quoteLine
+                ? formatFigure({ kind: 'unitPrice', value: calculation.quoteLine.unitPrice })
+                : undefined
+            }
+            valueCaption={formatRelativeDay(calculation.updatedAt)}
+            onPress={() => onPick(calculation)}
+          />
+        )}
+      />
+    </Dialog>
+  );
+}
