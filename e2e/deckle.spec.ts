@@ -60,6 +60,17 @@ test('Reset shortens the lists, and Undo restores them', async ({ app }) => {
   await app.expectResults(testCase.expected);
 });
 
+test('removing a width changes a saved record', async ({ app }) => {
+  await app.openTool('deckle');
+  await app.saveCalculation();
+  await app.pressAction('remove-orderWidths.1');
+  await app.pressAction('save');
+  await app.pressAction('confirm');
+  await expect(app.getById('snackbar')).toContainText('Updated in History');
+  const rows = await app.selectRows('SELECT inputs FROM calculations');
+  expect(rows.map((row) => JSON.parse(row.inputs).orderWidths)).toEqual([[{ text: '750', unit: 'mm' }]]);
+});
+
 test('the unit switch changes no combination, even an exact fit', async ({ app }) => {
   await app.openTool('deckle');
   await app.fillFields({ 'orderWidths.0': '760' });
@@ -82,12 +93,15 @@ test('keeps each focused field above the keypad on a small phone', async ({ app,
 test('at its limits it names each limit, and virtualises the best 500', async ({ app, page }) => {
   const problem = createDeckleProblem(20, 40);
   await openCase(app, createDeckleCase(problem));
-  await app.pressAction('addReelWidth');
-  await expect(app.getError('reelWidths')).toHaveText('Use at most 20 reel widths');
   await app.pressAction('addOrderWidth');
   await expect(app.getError('orderWidths')).toHaveText('Use at most 40 ordered widths');
   await expect(app.getError('orderWidths')).toBeInViewport();
+  await app.pressAction('addReelWidth');
+  await expect(app.getError('reelWidths')).toHaveText('Use at most 20 reel widths');
   await expect(app.getById(/^field-(reel|order)Widths/)).toHaveCount(60);
+  // The list mounts rows in timed batches, so an unbounded render window takes a while to show.
+  await page.waitForTimeout(2000);
+  expect(await getRows(app).count()).toBeLessThan(100);
 
   await page.getByText('Best 500 of 246,000').scrollIntoViewIfNeeded();
   await expect(app.getById('section-details')).toBeInViewport();

@@ -7,14 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  View,
-  type FlatListProps,
-  type ScrollViewProps,
-} from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { centeredColumn, spacing } from './tokens';
 
 interface ScrollAreaControl {
@@ -86,26 +79,35 @@ export function ScrollArea({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-type ListScrollAreaProps<TItem> = PropsWithChildren<
-  Pick<FlatListProps<TItem>, 'data' | 'renderItem' | 'ListEmptyComponent'>
->;
+interface ListScrollAreaProps<TItem> extends PropsWithChildren {
+  items: readonly TItem[];
+  renderItem: (item: TItem, index: number) => ReactElement;
+}
 
 /** A `ScrollArea` whose `children` are followed by a virtualised list. */
-export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollAreaProps<TItem>): ReactNode {
-  const listRef = useRef<FlatList<TItem>>(null);
+export function ListScrollArea<TItem extends object>({
+  items,
+  renderItem,
+  children,
+}: ListScrollAreaProps<TItem>): ReactNode {
+  const listRef = useRef<FlatList<TItem | null>>(null);
   const scrollToOffset = useCallback(
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
   const { column, scrollProps } = useScrollColumn(children, scrollToOffset);
   return (
-    // FlatList keeps its first rows mounted below a column of any height, so a screen reader can reach them.
     <FlatList
-      {...listProps}
       {...scrollProps}
       ref={listRef}
-      ListHeaderComponent={column}
-      ListHeaderComponentStyle={styles.container}
+      // The column is cell 0, which is never unmounted. As a ListHeaderComponent taller than the render window,
+      // it would leave no cell in that window, and FlatList would then mount every item.
+      data={[null, ...items]}
+      keyExtractor={(_item, index) => String(index)}
+      renderItem={({ item, index }) =>
+        item ? renderItem(item, index - 1) : <View style={styles.container}>{column}</View>
+      }
+      initialNumToRender={6}
       windowSize={5}
       // Android takes the focus from an input that is clipped.
       removeClippedSubviews={false}

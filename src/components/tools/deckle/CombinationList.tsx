@@ -1,5 +1,5 @@
 import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   measureCombination,
   type Combination,
@@ -70,8 +70,8 @@ const CombinationRow = memo(function CombinationRow({
   );
 });
 
-function renderCombination({ item, index }: ListRenderItemInfo<Combination>): ReactElement {
-  return <CombinationRow combination={item} index={index} />;
+function renderCombination(combination: Combination, index: number): ReactElement {
+  return <CombinationRow combination={combination} index={index} />;
 }
 
 function ListHeading({ result }: { result: DeckleResult | null }): ReactNode {
@@ -86,21 +86,13 @@ function ListHeading({ result }: { result: DeckleResult | null }): ReactNode {
             : 'Least trim first'}
         </Text>
       </CardHeader>
-    </View>
-  );
-}
-
-function EmptyList({ isInputValid }: { isInputValid: boolean }): ReactNode {
-  return (
-    <View style={styles.item}>
-      {isInputValid ? (
+      {!result && <Notice tone="info" message="Complete the fields above to list the combinations" />}
+      {result?.combinationCount === 0 && (
         <Notice
           tone="warning"
           message="No combination fits these widths"
           detail="Add a wider reel or a narrower width, or lower the minimum trim."
         />
-      ) : (
-        <Notice tone="info" message="Complete the fields above to list the combinations" />
       )}
     </View>
   );
@@ -110,11 +102,7 @@ function EmptyList({ isInputValid }: { isInputValid: boolean }): ReactNode {
 export function CombinationList({ children }: PropsWithChildren): ReactNode {
   const result = useDeckleResult();
   return (
-    <ListScrollArea
-      data={result?.combinations}
-      renderItem={renderCombination}
-      ListEmptyComponent={<EmptyList isInputValid={result !== null} />}
-    >
+    <ListScrollArea items={result?.combinations ?? []} renderItem={renderCombination}>
       {children}
       <ListHeading result={result} />
     </ListScrollArea>
@@ -122,7 +110,7 @@ export function CombinationList({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+  heading: { gap: spacing.sm, marginTop: spacing.sm, marginBottom: -spacing.sm },
   item: { gap: 2, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
 });
