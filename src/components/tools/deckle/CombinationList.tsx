@@ -21,7 +21,8 @@ const captionProps = { size: 'caption', color: 'textMuted' } as const;
 
 /** Knives are set with a tape measure, so fractional inches are also shown as fractions. */
 function TapeWidths({ widthsMm }: Pick<Combination, 'widthsMm'>): ReactNode {
-  const text = widthsMm.map((mm) => formatTapeInches(mm)).join(' + ');
+  // En spaces keep the gap between widths wider than the gap inside a mixed number.
+  const text = widthsMm.map((mm) => formatTapeInches(mm)).join(' \u2002+\u2002 ');
   return text.includes('/') && <Text size="caption">{`${text} in`}</Text>;
 }
 
