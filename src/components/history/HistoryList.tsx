@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import type { HistoryFilter, HistoryListItem } from '../../store/domain/history';
 import { useHistory } from '../../store/queries/historyQueries';
 import { Button } from '../ui/Button';
@@ -27,7 +26,7 @@ export const HistoryList = memo(function HistoryList({
 }: HistoryListProps): ReactNode {
   const styles = useStyles();
   const query = useHistory(filter, useIsFocused());
-  const listRef = useRef<ComponentRef<typeof FlashList<HistoryListItem>>>(null);
+  const listRef = useRef<FlatList<HistoryListItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   if (!query.data || (query.isError && query.data.items.length === 0))
@@ -63,12 +62,10 @@ export const HistoryList = memo(function HistoryList({
           </Notice>
         </View>
       )}
-      <FlashList
+      <FlatList
         ref={listRef}
         testID="list-records"
         data={query.data.items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
         renderItem={({ item }) => (
           <View style={styles.column}>
             {item.type === 'heading' ? (
@@ -88,8 +85,8 @@ export const HistoryList = memo(function HistoryList({
         )}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        // The default keeps the previous first row at the top, which hides a record added before it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={12}
+        windowSize={5}
         onEndReachedThreshold={2}
         // Cancelling a refetch would append the next page to stale ones.
         onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     ...centeredColumn,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
   },
 });

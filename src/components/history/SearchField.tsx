@@ -6,7 +6,7 @@ import { MAX_MULTILINE_TEXT_LENGTH } from '../../store/domain/limits';
 import { useFieldStyles } from '../form/fieldStyles';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { useColors } from '../ui/theme';
+import { useInputThemeProps } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
 
 interface SearchFieldProps {
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
-  const colors = useColors();
+  const themeProps = useInputThemeProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox]}>
@@ -24,12 +24,11 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode
         <Icon icon={Search} color="textMuted" />
       </View>
       <TextInput
+        {...themeProps}
         testID="field-search"
         role="searchbox"
         aria-label="Search by title, size, customer, client, PO number or quotation number"
         placeholder="Name, size, PO or quote no."
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

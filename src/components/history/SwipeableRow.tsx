@@ -32,7 +32,7 @@ function DeleteHint(): ReactNode {
 
 const renderDeleteHint = (): ReactNode => <DeleteHint />;
 
-/** A swipe to the left does what the delete button does. The row never stays open, so a recycled row has no state. */
+/** A swipe to the left does what the delete button does. The row never stays open. */
 export function SwipeableRow({
   deleteLabel,
   onOpen,

@@ -18,7 +18,8 @@ function RootStack(): ReactNode {
   const formatter = useMemo(() => createFormatter(numberFormat, currency), [numberFormat, currency]);
   return (
     <FormatterContext value={formatter}>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* On iOS 26 a rightward slide anywhere, such as on the keypad, would otherwise close the screen. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </FormatterContext>
   );
 }

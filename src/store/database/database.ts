@@ -5,6 +5,12 @@ import { MIGRATIONS } from './migrations';
 
 type Operation<TResult> = (connection: SqlConnection) => Promise<TResult>;
 
+/**
+ * A search scans two indexes: 16 KiB pages quarter its reads, and an 8 MiB cache holds both at 20,000 records.
+ * `page_size` takes effect only on a database that has no table yet.
+ */
+const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA page_size = 16384; PRAGMA cache_size = -8192';
+
 /** Operations run one at a time, because overlapping transactions on one connection are not atomic. Do not nest them. */
 export interface Database {
   read<TResult>(operation: Operation<TResult>): Promise<TResult>;
@@ -41,7 +47,7 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
   const storedVersion = versionRow?.user_version ?? 0;
   if (storedVersion > migrations.length) throw new NewerDatabaseError(storedVersion, migrations.length);
 
-  await connection.execAsync('PRAGMA foreign_keys = ON');
+  await connection.execAsync(CONNECTION_PRAGMAS);
   for (const [index, sql] of migrations.entries()) {
     if (index < storedVersion) continue;
     await runTransaction(connection, () =>

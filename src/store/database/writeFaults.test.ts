@@ -82,7 +82,10 @@ test('WRITE_OPERATIONS covers every repository function that writes', () => {
 
 test('a full database rejects a quotation without consuming its number', async () => {
   const { connection, database, initialDump } = await openPopulatedDatabase();
-  const quotation = createSampleQuotation('new', { notes: 'न'.repeat(4000) });
+  const quotation = createSampleQuotation('new', {
+    notes: 'न'.repeat(4000),
+    clientAddress: 'न'.repeat(4000),
+  });
   await connection.execAsync('PRAGMA max_page_count = 1');
   await expect(saveQuotation(database, quotation)).rejects.toThrow('database or disk is full');
   expect(await dumpDatabase(connection)).toBe(initialDump);
