@@ -5,7 +5,7 @@ import { seedDatabase } from './support/seed';
 
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
-/** Makes the next render of a number throw, until `window.isRenderFailing` is cleared. */
+/** Makes the carton screen throw while it parses its default length, until `window.isRenderFailing` is cleared. */
 function injectRenderFailure() {
   const { replace } = String.prototype;
   window.isRenderFailing = true;
@@ -27,7 +27,7 @@ test('an unknown route shows the not-found screen, which leads to the hub', asyn
 });
 
 test('a link to a deleted record shows the not-found screen', async ({ app, page }) => {
-  for (const route of ['/calculators/carton?id=deleted']) {
+  for (const route of ['/calculators/carton?id=deleted', '/quotes/deleted', '/quotes/deleted/preview']) {
     await app.openRoute(route);
     await expect(getHeading(page, 'Record not found')).toBeVisible();
     await app.pressAction('leave');

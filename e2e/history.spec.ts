@@ -4,6 +4,7 @@ import { saveCalculation } from '../src/store/database/calculationRepository';
 import { saveQuotation, setQuotationStatus } from '../src/store/database/quotationRepository';
 import { getCase } from '../test/cases';
 import { test } from './support/app';
+import { saveEditor, startQuotation } from './support/quotations';
 import { seedDatabase } from './support/seed';
 
 test.use({ timezoneId: 'Asia/Kolkata' });
@@ -68,6 +69,46 @@ test('acceptance check 1: a fresh install has no saved records and no demo data'
   await expect(page.getByText('No saved records')).toBeVisible();
   for (const table of ['calculations', 'quotations', 'quote_lines', 'papers', 'board_presets'])
     expect(await app.selectRows(`SELECT * FROM ${table}`)).toEqual([]);
+});
+
+test('acceptance check 12: a search by PO number lists only the matching quotations', async ({ app }) => {
+  await app.openTool('carton');
+  await app.saveCalculation();
+  const poNumbersByClient = {
+    'Tile Works': 'PO-4471',
+    'Fruit Export': 'PO-9920',
+    'Soap Factory': 'PO-4471/B',
+  };
+  for (const [clientName, poNumber] of Object.entries(poNumbersByClient)) {
+    await startQuotation(app, clientName);
+    await app.fillFields({ poNumber });
+    await saveEditor(app);
+  }
+  await app.pressAction('back');
+  await app.getById('tab-history').click();
+  await expect(app.getById('row-record')).toHaveCount(4);
+
+  await app.fillFields({ search: 'po-4471' });
+  await expectRows(app, [/Soap Factory/, /Tile Works/]);
+  await app.getById('row-record').last().click();
+  await expect(app.getField('poNumber')).toHaveValue('PO-4471');
+  await expect(app.getResult('quoteNumber')).toHaveText('Q-0001');
+});
+
+test('a deletion also removes the record from the Quotes tab and the hub', async ({ app, page }) => {
+  await openSeededHistory(app);
+  for (const [tab, rowTestId, buttonName] of [
+    ['quotes', 'row-quotation', 'Delete quotation Q-0001'],
+    ['calculators', 'row-recentCarton', 'Delete Mango box'],
+  ]) {
+    await app.getById(`tab-${tab}`).click();
+    await expect(app.getById(rowTestId)).toHaveCount(2);
+    await app.getById('tab-history').click();
+    await page.getByRole('button', { name: buttonName }).click();
+    await app.pressAction('confirm');
+    await app.getById(`tab-${tab}`).click();
+    await expect(app.getById(rowTestId)).toHaveCount(1);
+  }
 });
 
 test('a saved calculation appears, reopens, and shows its update', async ({ app }) => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { getCalculationTitle } from '../../store/domain/calculation';
 import type { Formatter } from '../../store/domain/format';
 import type { HistoryRecord } from '../../store/domain/history';
 import { QUOTATION_STATUS_LABELS } from '../../store/domain/quotation';
+import { openEditor } from '../quotes/quotationRoutes';
 import { openTool, TOOL_CATALOG } from '../tools/toolCatalog';
 import type { RowContentProps } from '../ui/ListRow';
 import { showSnackbar } from '../ui/Snackbar';
@@ -52,7 +52,7 @@ function describeRecord({ kind, content }: HistoryRecord, formatter: Formatter):
 
 function openRecord({ kind, id, content }: HistoryRecord): void {
   if (!content) showSnackbar('This record cannot be opened. It has been kept as it is.');
-  else if (kind === 'quotation') router.navigate(`/quotes/${id}`);
+  else if (kind === 'quotation') openEditor(id);
   else openTool(content.tool, id);
 }
 

@@ -10,11 +10,19 @@ import { useInputThemeProps } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
 
 interface SearchFieldProps {
+  /** Read by screen readers. */
+  label?: string;
+  placeholder?: string;
   text: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label = 'Search by title, size, customer, client, PO number or quotation number',
+  placeholder = 'Name, size, PO or quote no.',
+  text,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const themeProps = useInputThemeProps();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,8 +35,8 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactNode
         {...themeProps}
         testID="field-search"
         role="searchbox"
-        aria-label="Search by title, size, customer, client, PO number or quotation number"
-        placeholder="Name, size, PO or quote no."
+        aria-label={label}
+        placeholder={placeholder}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
