@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Decimal } from '../../store/domain/decimal';
 import { describeMissingRates, type MissingRate } from '../../store/domain/missingRates';
 import { useLiveFormContext, useLiveFormState } from '../form/Form';
+import { useIsKeypadTarget } from '../form/keypadStore';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
@@ -33,8 +34,10 @@ export function BarResult({
   children,
 }: BarResultProps): ReactNode {
   const { inputs, store } = useLiveFormContext();
-  const isInvalid = useLiveFormState((state) => state.output === null);
-  const prompt = missingRates.length > 0 ? describeMissingRates(missingRates) : undefined;
+  const invalidName = useLiveFormState(({ errors }) => Object.keys(errors)[0]);
+  const isTyping = useIsKeypadTarget(invalidName ?? '');
+  const errorPrompt = invalidName && !isTyping ? 'Correct the marked field' : undefined;
+  const prompt = missingRates.length > 0 ? describeMissingRates(missingRates) : errorPrompt;
   const figure = (
     <>
       <View style={styles.line}>
@@ -54,7 +57,7 @@ export function BarResult({
       </View>
     </>
   );
-  if (!prompt && !isInvalid) return figure;
+  if (!prompt && !invalidName) return figure;
 
   const focusBlockingField = (): void =>
     inputs.focusFirst([
@@ -106,5 +109,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   value: { maxWidth: '100%' },
   promptButton: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  prompt: { flexGrow: 1, width: 96 },
+  prompt: { flexGrow: 1, width: 88 },
 });

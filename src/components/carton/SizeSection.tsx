@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Ply } from '../../store/domain/board';
 import { cartonCalculator } from '../../store/domain/calculators/carton/carton';
 import { DEFAULT_THICKNESS_ALLOWANCE_MM, type Basis } from '../../store/domain/cartonSize';
@@ -47,8 +47,9 @@ function InlineResult({
   detail: string | undefined;
 }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.result}>
+    <View style={[styles.result, { flexBasis: 160 * fontScale }]}>
       <Text size="caption" color="textMuted">
         {label}
       </Text>
@@ -111,7 +112,7 @@ export function SizeSection(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  result: { flexGrow: 2, flexShrink: 1, flexBasis: 160, gap: spacing.xs },
+  result: { flexGrow: 2, flexShrink: 1, gap: spacing.xs },
   box: {
     minHeight: 48,
     justifyContent: 'center',

@@ -24,7 +24,13 @@ export function ActionBar({ summary, hasSaveFailed = false, children }: ActionBa
 }
 
 export function BarButton(props: ButtonProps): ReactNode {
-  return <Button {...props} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.button} />;
+  return (
+    <Button
+      {...props}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.button, props.variant === 'primary' && styles.primaryButton]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1000, maxWidth: '100%' },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
+  primaryButton: { minWidth: 80 },
 });

@@ -40,6 +40,7 @@ export function Dialog({
         style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
       >
         <View
+          tabIndex={-1}
           style={[styles.sheet, hasList && styles.listSheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.header}>
@@ -63,7 +64,7 @@ export function Dialog({
           )}
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
-        {/* After the sheet, so that the first focusable element is inside the sheet. */}
+        {/* After the sheet, so that the sheet is the first focusable element. */}
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -80,6 +81,9 @@ const useStyles = createStylesHook((colors) => ({
   sheet: {
     ...centeredColumn,
     zIndex: 1,
+    // The sheet takes the initial focus, so that no button looks selected.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flexShrink: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { Divider } from './Card';
 import { QueryFallback, StateMessage } from './StateMessage';
 
@@ -24,14 +24,15 @@ export function QueryList<TRecord extends { id: string }>({
   if (!query.data) return <QueryFallback query={query} subject={subject} />;
   if (query.data.length === 0) return <StateMessage {...emptyState} />;
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => renderRecord(item)}
       ItemSeparatorComponent={Divider}
       keyboardShouldPersistTaps="handled"
-      // The default keeps the previous first row at the top, which hides a record added before it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={12}
+      windowSize={5}
+      onEndReachedThreshold={2}
       onEndReached={onEndReached}
     />
   );

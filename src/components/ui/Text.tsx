@@ -1,6 +1,12 @@
 import mapValues from 'lodash/mapValues';
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextStyle,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import type { ColorName } from './colors';
 import { createStylesHook } from './theme';
 import { fontFamily, typeScale } from './tokens';
@@ -13,6 +19,9 @@ export interface TextProps extends NativeTextProps {
 
 const FRACTION_SPACE_PATTERN = /(?<=\d)( )(?=\d+\/\d)/;
 
+/** A line must not break inside a mixed number. Native text lacks `whiteSpace`, so it gets a no-break space. */
+const FRACTION_SPACE = Platform.select({ native: '\u00a0', default: ' ' });
+
 /** The font's space is so narrow that "9 1/2" would read as "91/2". */
 function widenFractionGaps(children: ReactNode): ReactNode {
   if (typeof children !== 'string' || !FRACTION_SPACE_PATTERN.test(children)) return children;
@@ -21,7 +30,7 @@ function widenFractionGaps(children: ReactNode): ReactNode {
       part
     ) : (
       <NativeText key={index} style={styles.fractionGap}>
-        {part}
+        {FRACTION_SPACE}
       </NativeText>
     ),
   );
@@ -43,7 +52,7 @@ export const Text = memo(function Text({
   );
 });
 
-const styles = StyleSheet.create({ fractionGap: { letterSpacing: 3 } });
+const styles = StyleSheet.create({ fractionGap: { letterSpacing: 3, whiteSpace: 'nowrap' } as TextStyle });
 const sizeStyles = StyleSheet.create(typeScale);
 const weightStyles = StyleSheet.create(mapValues(fontFamily, (name) => ({ fontFamily: name })));
 const useColorStyles = createStylesHook((colors) => mapValues(colors, (color) => ({ color })));
