@@ -51,6 +51,7 @@ export function LayerSelect({ name, label }: { name: string; label: string }): R
               name={`${name}.flute`}
               label="Flute"
               options={FLUTE_OPTIONS}
+              isFullWidth
               value={layer.flute}
               onChange={(flute) => applyChoice({ ...layer, flute })}
             />

@@ -40,7 +40,7 @@ const TrimFields = memo(function TrimFields(): ReactNode {
   const reelUnitName = `reelUnits.${useFieldValue<Unit>('unit')[0]}`;
   return (
     <>
-      <OptionField name="pieceCount" label="Pieces per box" options={PIECE_COUNT_OPTIONS} />
+      <OptionField name="pieceCount" label="Pieces per box" options={PIECE_COUNT_OPTIONS} isFullWidth />
       <FieldRow>
         <LengthField name="lengthTrim" label="Length trim" hint="Per sheet" minWidth={110} />
         <LengthField name="widthTrim" label="Width trim" hint="Across the reel" minWidth={110} />

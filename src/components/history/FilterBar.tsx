@@ -8,7 +8,7 @@ import { TOOL_CATALOG } from '../tools/toolCatalog';
 import { DatePickerDialog } from '../ui/DatePickerDialog';
 import { OptionDialog } from '../ui/OptionDialog';
 import type { Option } from '../ui/SegmentedControl';
-import { spacing } from '../ui/tokens';
+import { contentWrappingRow, spacing } from '../ui/tokens';
 import { FilterChip } from './FilterChip';
 
 interface FilterProps<TValue> {
@@ -122,4 +122,4 @@ export function FilterBar({
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });
+const styles = StyleSheet.create({ bar: { ...contentWrappingRow, gap: spacing.sm } });

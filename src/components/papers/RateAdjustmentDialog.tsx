@@ -57,8 +57,8 @@ export function RateAdjustmentDialog({
       onSubmit={submitAdjustment}
       onClose={onClose}
     >
-      <OptionField name="direction" label="Direction" options={DIRECTION_OPTIONS} />
-      <OptionField name="mode" label="Change by" options={MODE_OPTIONS} />
+      <OptionField name="direction" label="Direction" options={DIRECTION_OPTIONS} isFullWidth />
+      <OptionField name="mode" label="Change by" options={MODE_OPTIONS} isFullWidth />
       <DecimalField
         name="amount"
         label="Change"

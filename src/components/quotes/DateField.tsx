@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatLocalDate, type LocalDate } from '../../store/domain/localDate';
 import { useFieldValue } from '../form/Form';
 import { useFieldStyles } from '../form/fieldStyles';
@@ -14,9 +14,10 @@ import { MIN_TOUCH_SIZE, spacing } from '../ui/tokens';
 export function DateField({ name, label }: { name: string; label: string }): ReactNode {
   const fieldStyles = useFieldStyles();
   const [date, setDate] = useFieldValue<LocalDate>(name);
+  const { fontScale } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
   return (
-    <View style={fieldStyles.field}>
+    <View style={[fieldStyles.field, { flexBasis: 136 * fontScale }]}>
       <Text aria-hidden size="caption" color="textMuted">
         {label}
       </Text>

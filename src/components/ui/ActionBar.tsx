@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { SaveFailureNotice } from './Notice';
-import { centeredColumn, MAX_BAR_FONT_SCALE, spacing } from './tokens';
+import { centeredColumn, contentWrappingRow, MAX_BAR_FONT_SCALE, spacing } from './tokens';
 
 interface ActionBarProps extends PropsWithChildren {
   /** The figure beside the buttons. Without one the buttons fill the bar. */
@@ -35,7 +35,7 @@ export function BarButton(props: ButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { ...centeredColumn, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  row: { ...contentWrappingRow, alignItems: 'center', gap: spacing.xs },
   summary: { flexGrow: 1000, maxWidth: '100%' },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },

@@ -19,13 +19,19 @@ export interface ChoiceProps<TValue extends string> {
   onChange: (value: TValue) => void;
 }
 
+export interface SegmentedControlProps<TValue extends string> extends ChoiceProps<TValue> {
+  /** For a control on a line of its own. Yoga widens a row to all available space if its children can grow. */
+  isFullWidth?: boolean;
+}
+
 export function SegmentedControl<TValue extends string>({
   name,
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<TValue>): ReactNode {
+  isFullWidth = false,
+}: SegmentedControlProps<TValue>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -38,7 +44,7 @@ export function SegmentedControl<TValue extends string>({
             aria-checked={isSelected}
             testID={`option-${name}-${option.value}`}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isFullWidth && styles.growingTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -56,6 +62,8 @@ export function SegmentedControl<TValue extends string>({
   );
 }
 
+const SEGMENT_INSET = 3;
+
 const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: 'row',
@@ -64,9 +72,10 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, minWidth: 52, padding: 3 },
+  target: { minWidth: 52, padding: SEGMENT_INSET },
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * SEGMENT_INSET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md - 2,
