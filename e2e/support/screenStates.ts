@@ -9,7 +9,11 @@ export const SCREEN_TOURS = {
   async empty(app, inspect) {
     for (const route of [
       '',
+      'quotes',
+      'quotes/new',
+      'quotes/deleted',
       'history',
+      'settings/company',
       'settings',
       'settings/flutes',
       'settings/papers',
@@ -58,6 +62,36 @@ export const SCREEN_TOURS = {
       await expect(app.getById(rowTestId)).toBeVisible();
       await inspect(rowTestId);
     }
+  },
+
+  async quotation(app, inspect) {
+    await openCartonCase(app, 'export-on-900-reel');
+    await app.fillFields({ customer: LONG_NAME });
+    await app.pressAction('addToQuote');
+    await app.pressAction('addLine');
+    await app.fillFields({
+      'lines.1.description': LONG_NAME,
+      'lines.1.quantity': '100000000',
+      'lines.1.unitPrice': '1234.5678',
+    });
+    await inspect('lines');
+    await app.pressAction('save');
+    await expect(app.getResult('quoteNumber')).toHaveText('Q-0001');
+    await app.getResult('quoteNumber').scrollIntoViewIfNeeded();
+    await inspect('editor');
+    await app.pressAction('addCalculation');
+    await inspect('calculation picker');
+    await app.pressAction('closeDialog');
+    await app.pressAction('preview');
+    await expect(app.getById('action-print')).toBeVisible();
+    await inspect('preview');
+    await app.openRoute('/quotes');
+    await expect(app.getById('row-quotation')).toBeVisible();
+    await inspect('list');
+    await reopenLatestCarton(app);
+    await app.pressAction('addToQuote');
+    await expect(app.getById('action-closeDialog')).toBeVisible();
+    await inspect('draft picker');
   },
 
   async tools(app, inspect) {

@@ -51,7 +51,12 @@ function BlankDrawing({ input, result, width }: CartonEvaluation & { width: numb
         ) : null}
         <Path d={layout.outlinePath} fill={colors.diagramFill} stroke={colors.diagramStroke} />
         <Path d={layout.scorePath} stroke={colors.diagramStroke} strokeDasharray="4 3" />
-        <G fill={colors.text} fontFamily={fontFamily.regular} fontSize={LABEL_FONT_SIZE} textAnchor="middle">
+        <G
+          fill={colors.text}
+          fontFamily={fontFamily.regular}
+          fontSize={LABEL_FONT_SIZE * layout.labelScale}
+          textAnchor="middle"
+        >
           {layout.labels.map(({ text, x, y }, index) => (
             <SvgText key={index} x={x} y={y + LABEL_FONT_SIZE / 3}>
               {text}

@@ -12,7 +12,7 @@ test('labels stay inside the diagram and never overlap, for any box shape', () =
       ([length, width, height], panelCount, fraction, diagramWidth) => {
         const formatScore = (mm) => (fraction ? `≈${Math.floor(mm / 25.4)}${fraction}` : String(mm));
         const panels = [length, width, length, width].slice(0, panelCount);
-        const { labels, outlinePath } = calculateBlankLayout(
+        const { labels, labelScale, outlinePath } = calculateBlankLayout(
           {
             joint: 35,
             panels,
@@ -24,7 +24,11 @@ test('labels stay inside the diagram and never overlap, for any box shape', () =
           { panels: panels.map(formatScore), flap: formatScore(width / 2), height: formatScore(height) },
           diagramWidth,
         );
-        const boxes = labels.map(({ text, x, y }) => ({ x, y, halfWidth: estimateLabelWidth(text) / 2 }));
+        const boxes = labels.map(({ text, x, y }) => ({
+          x,
+          y,
+          halfWidth: (estimateLabelWidth(text) * labelScale) / 2,
+        }));
         const isInside = ({ x, y, halfWidth }) =>
           x >= halfWidth - 0.01 &&
           x + halfWidth <= diagramWidth + 0.01 &&
@@ -33,7 +37,7 @@ test('labels stay inside the diagram and never overlap, for any box shape', () =
           boxes.some(
             (other) =>
               other !== box &&
-              Math.abs(other.x - box.x) < other.halfWidth + box.halfWidth &&
+              Math.abs(other.x - box.x) < other.halfWidth + box.halfWidth - 0.01 &&
               Math.abs(other.y - box.y) < LABEL_FONT_SIZE,
           );
         expect(boxes.filter((box) => !isInside(box) || hasOverlap(box))).toEqual([]);

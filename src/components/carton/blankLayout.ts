@@ -29,6 +29,8 @@ export interface BlankLayout {
   /** Empty without trim. */
   trimPath: string;
   labels: PositionedLabel[];
+  /** Below 1 when the panel labels are too long to share one line at full size. */
+  labelScale: number;
 }
 
 export const DIAGRAM_HEIGHT = 156;
@@ -121,6 +123,7 @@ export function calculateBlankLayout(
     trimPath: hasTrim
       ? `M${cutRight} ${getY(-cutWidth / 2)}V${getY(cutWidth / 2)}h${-cutLength * scale}V${getY(-cutWidth / 2)}Z`
       : '',
+    labelScale: Math.min(1, width / (panels.length * panelLabelWidth)),
     labels: [
       ...panelXs.map((x, index) => ({ text: texts.panels[index] ?? '', x, y: panelY })),
       ...sideYs.map((y, index) => ({
