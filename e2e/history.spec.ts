@@ -272,7 +272,7 @@ test('a failed read is not shown as an empty list, and Retry recovers', async ({
   await expectRows(app, [/Tile Works/]);
 });
 
-test('a long list stays virtualised behind an opened record, and restarts for a search', async ({
+test('a long list is virtualised, keeps its position behind a record, and restarts for a search', async ({
   app,
   page,
 }) => {
@@ -286,12 +286,14 @@ test('a long list stays virtualised behind an opened record, and restarts for a 
   const oldestRow = rows.filter({ hasText: 'Customer 1 ·' });
   await expect(async () => {
     await list.evaluate((element) => (element.scrollTop += element.clientHeight));
-    await expect(oldestRow).toBeInViewport({ timeout: 100 });
+    await expect(oldestRow).toBeInViewport({ ratio: 1, timeout: 100 });
   }).toPass({ intervals: [0] });
+  // react-native-web reads the offset once more 100 ms after a scroll, and a hidden list reports 0.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
   await oldestRow.click();
   await expect(app.getField('length')).toHaveValue('301');
   await app.pressAction('back');
-  await expect(list).toBeVisible();
+  await expect(oldestRow).toBeInViewport();
   expect(await rows.count()).toBeLessThan(100);
 
   await app.fillFields({ search: 'customer' });

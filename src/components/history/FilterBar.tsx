@@ -19,8 +19,8 @@ interface FilterProps<TValue> {
 }
 
 const SOURCE_OPTIONS: Option<NonNullable<HistoryFilter['source']>>[] = [
-  ...TOOLS.map((tool) => ({ value: tool, label: TOOL_CATALOG[tool].title })),
   { value: 'quotation', label: 'Quotations' },
+  ...TOOLS.map((tool) => ({ value: tool, label: TOOL_CATALOG[tool].title })),
 ];
 const STATUS_OPTIONS = QUOTATION_STATUSES.map((value) => ({ value, label: QUOTATION_STATUS_LABELS[value] }));
 

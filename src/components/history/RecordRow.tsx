@@ -34,7 +34,7 @@ function describeRecord({ kind, content }: HistoryRecord, formatter: Formatter):
     return {
       icon: FileText,
       title: content.clientName,
-      detail: [`Quotation ${content.number}`, content.poNumber].filter(Boolean).join(' · '),
+      detail: [content.number, content.poNumber].filter(Boolean).join(' · '),
       value: formatter.formatFigure({ kind: 'amount', value: content.total }),
       valueCaption: QUOTATION_STATUS_LABELS[content.status],
     };
