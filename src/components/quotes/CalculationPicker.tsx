@@ -24,7 +24,12 @@ export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): 
   const query = usePricedCalculations(currency, filter.searchText);
   return (
     <Dialog title="Add a saved calculation" hasList onClose={onClose}>
-      <SearchField text={typedText} onChangeText={changeTypedText} />
+      <SearchField
+        label="Search by title, size or customer"
+        placeholder="Title, size or customer"
+        text={typedText}
+        onChangeText={changeTypedText}
+      />
       <Text size="caption" color="textMuted">
         Prices are as saved. For today’s paper rates, open the calculation and tap Add to Quote.
       </Text>

@@ -6,7 +6,7 @@ export function createQuotationStyles(pageSize: PageSize): string {
 @page { size: ${pageSize}; margin: ${PAGE_MARGIN_PT}pt; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; }
-body { background: #fff; color: #1f1b16; font: 10pt/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; }
+body { padding: 0 1pt; background: #fff; color: #1f1b16; font: 10pt/1.45 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif; }
 @media screen {
   html { background: #d9d4cc; }
   body { min-height: ${PAGE_SIZES[pageSize].height}pt; padding: ${PAGE_MARGIN_PT}pt; }
@@ -16,7 +16,7 @@ h2 { color: #6b6257; font-size: 9pt; font-weight: 600; break-after: avoid; }
 img { display: block; }
 table { border-collapse: collapse; }
 th, td { padding: 0; font-weight: inherit; text-align: left; vertical-align: top; }
-tr, .signature { break-inside: avoid; page-break-inside: avoid; }
+tr, .totals, .signature { break-inside: avoid; page-break-inside: avoid; }
 .text { overflow-wrap: anywhere; unicode-bidi: plaintext; white-space: pre-wrap; text-align: left; }
 .muted { color: #6b6257; }
 .name { font-size: 12pt; font-weight: 600; }
@@ -42,7 +42,7 @@ header + h1 { margin-top: 16pt; }
 .lines .text { break-inside: avoid; page-break-inside: avoid; }
 .number { font-variant-numeric: tabular-nums; text-align: right; }
 
-.totals { padding-top: 6pt; text-align: right; break-before: avoid; }
+.totals { margin-top: 6pt; text-align: right; break-before: avoid; }
 /* Chromium splits a block table in spite of break-inside; an inline box cannot be split. */
 .totals table { display: inline-table; min-width: 42%; vertical-align: top; }
 .totals th, .totals td { padding: 3pt 0; }
