@@ -77,7 +77,7 @@ module.exports = defineConfig([
     files: ['src/store/domain/**/*.{ts,tsx}'],
     ignores: testFiles,
     rules: restrictImports(
-      '^(@?react|@?expo|@hookform|@shopify|@tanstack|lucide|zustand)',
+      '^(@?react|@?expo|@hookform|@tanstack|lucide|zustand)',
       'store/domain holds pure functions only.',
     ),
   },

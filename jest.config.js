@@ -3,7 +3,6 @@ const transformedPackages = [
   '@react-native',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
   'nanoid',
