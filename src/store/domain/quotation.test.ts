@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { collectFieldErrors } from './input/fieldSchemas';
 import { CANONICAL_FORMAT } from './numberFormat';
 import { openQuotation } from './openQuotation';
