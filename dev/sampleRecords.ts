@@ -6,6 +6,7 @@ import {
   type QuotationWrite,
 } from '../src/store/database/quotationRepository';
 import type { CalculationContent } from '../src/store/domain/calculation';
+import { createCalculationContent } from '../src/store/domain/calculators/calculationContent';
 import type { Calculator, CommonValues } from '../src/store/domain/calculators/calculator';
 import { cartonCalculator } from '../src/store/domain/calculators/carton/carton';
 import type { CartonValues } from '../src/store/domain/calculators/carton/cartonSchema';
@@ -28,34 +29,19 @@ const SAMPLE_SETTINGS: Settings = {
 const RECORD_INTERVAL_MS = 2 * 60 * 60 * 1000;
 
 /** Builds the record that Save writes for `values`. */
-export function createCalculationContent<TValues extends CommonValues>(
+export function createSampleCalculation<TValues extends CommonValues>(
   calculator: Calculator<TValues, CommonValues, unknown>,
   { id, currency, values }: { id: string; currency: string; values: TValues },
 ): CalculationContent {
   const input = calculator.createSchema(CANONICAL_FORMAT).parse(values);
-  const outputs = calculator.calculateResult(input);
-  const summary = calculator.formatSummary(input, outputs);
-  const quoteLine = calculator.createQuoteLine?.(input, outputs) ?? null;
-  const { title, customer, unit } = input;
-  return {
-    id,
-    tool: calculator.tool,
-    title,
-    customer,
-    unit,
-    currency,
-    summary,
-    quoteLine,
-    inputs: values,
-    outputs,
-  };
+  return { ...createCalculationContent(calculator, values, input), id, currency };
 }
 
 export function createSampleCarton(id: string, overrides: Partial<CartonValues> = {}): CalculationContent {
   const defaults = cartonCalculator.createDefaultValues(SAMPLE_SETTINGS);
   const layers = defaults.layers.map((layer) => ({ ...layer, ratePerKg: layer.flute ? '35' : '40' }));
   const values = { ...defaults, layers, conversionCostPerKg: '10', ...overrides };
-  return createCalculationContent(cartonCalculator, { id, currency: SAMPLE_SETTINGS.currency, values });
+  return createSampleCalculation(cartonCalculator, { id, currency: SAMPLE_SETTINGS.currency, values });
 }
 
 export function createSampleQuotation(id: string, overrides: Partial<QuotationValues> = {}): QuotationWrite {

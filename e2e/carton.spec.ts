@@ -147,3 +147,11 @@ test('a zero rate and high wastage warn without blocking', async ({ app }) => {
   await expect(app.getById('warning-wastage')).toContainText('over 25%');
   await app.saveCalculation();
 });
+
+test('one side retyped in millimetres among inch sides is flagged', async ({ app }) => {
+  await app.openTool('carton');
+  await app.fillFields({ length: '9½ × 6¼ × 3⅜', height: '4' });
+  await expect(app.getById('warning-unit')).toContainText('9 1/2 in × 6 1/4 in × 4 mm mixes units');
+  await app.pressAction('reinterpretUnit');
+  await app.expectResults({ sheetSizeIn: '32.88 × 10.25' });
+});

@@ -85,3 +85,14 @@ test('a preset applies its ply, flutes and current paper rates in two taps', asy
   await app.pressAction('confirm');
   await expect(page.getByText('No presets yet')).toBeVisible();
 });
+
+test('the banner follows a record that is saved anew on its old rates', async ({ app }) => {
+  await adjustPaperRates(app, '3');
+  await reopenLatestCarton(app);
+  await app.pressAction('showAsSaved');
+  await app.fillFields({ marginPct: '0' });
+  await app.pressMenuAction('saveAsNew');
+  await expect(app.getById('snackbar')).toContainText('Saved in History');
+  await app.pressAction('useCurrentRates');
+  await expect(app.getById('notice-repricing')).toContainText("Saved at $64.12. On today's rates: $68.38.");
+});

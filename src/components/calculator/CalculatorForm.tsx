@@ -1,7 +1,6 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import type { Calculator, CommonValues } from '../../store/domain/calculators/calculator';
 import type { CalculatorState } from '../../store/domain/calculators/openCalculator';
 import type { Paper } from '../../store/domain/paper';
@@ -21,15 +20,15 @@ import { DraftWriter } from './DraftWriter';
 import { OriginNotice } from './OriginNotice';
 import { RecordDetailsSection } from './RecordDetailsSection';
 import { SaveModeDialog } from './SaveModeDialog';
-import { useCalculator, type CalculatorController } from './useCalculator';
+import { useCalculator, useHasEdits, type CalculatorController } from './useCalculator';
 
 export interface CalculatorScreenProps<TValues extends CommonValues> extends PropsWithChildren {
   calculator: Calculator<TValues, CommonValues, unknown>;
   title: string;
   /** A `BarResult`, shown beside Save. */
   barResult: ReactNode;
-  /** Keeps unsaved values across leaving the screen and restarting the app. */
-  keepsDraft?: boolean;
+  /** What leaving the screen does with a new calculation's edits. `discard` suits a quick check of a few fields. */
+  unsavedEdits?: 'keepDraft' | 'confirm' | 'discard';
   /** Replaces `ScrollArea`, for a screen that ends in a virtualised list. */
   ScrollContainer?: ComponentType<PropsWithChildren>;
 }
@@ -44,11 +43,7 @@ function EditGuard<TValues extends CommonValues>({
 }: {
   controller: CalculatorController<TValues>;
 }): ReactNode {
-  return (
-    <LeaveGuard
-      hasUnsavedChanges={useStore(controller.form.store, ({ values }) => controller.hasEdits(values))}
-    />
-  );
+  return <LeaveGuard hasUnsavedChanges={useHasEdits(controller)} />;
 }
 
 export function CalculatorForm<TValues extends CommonValues>({
@@ -57,7 +52,7 @@ export function CalculatorForm<TValues extends CommonValues>({
   papers,
   title,
   barResult,
-  keepsDraft = false,
+  unsavedEdits = 'confirm',
   ScrollContainer = ScrollArea,
   children,
 }: CalculatorFormProps<TValues>): ReactNode {
@@ -65,7 +60,7 @@ export function CalculatorForm<TValues extends CommonValues>({
   const formatter = useFormatter(controller.currency);
   const [keypadStore] = useState(createKeypadStore);
   // A reopened record never touches the draft, so its edits are guarded instead.
-  const isReopened = initialState.origin.saved !== null;
+  const leaveBehavior = initialState.origin.saved ? 'confirm' : unsavedEdits;
 
   const menuItems: MenuItem[] = [
     { name: 'reset', label: 'Reset', icon: RotateCcw, onPress: controller.resetForm },
@@ -111,13 +106,15 @@ export function CalculatorForm<TValues extends CommonValues>({
             <CalculatorInputProvider isDeferred>
               <ScrollContainer>
                 <OriginNotice controller={controller} />
-                {keepsDraft && !isReopened && <DraftWriter tool={calculator.tool} controller={controller} />}
+                {leaveBehavior === 'keepDraft' && (
+                  <DraftWriter tool={calculator.tool} controller={controller} />
+                )}
                 {children}
                 <RecordDetailsSection />
               </ScrollContainer>
             </CalculatorInputProvider>
           </Screen>
-          {isReopened && <EditGuard controller={controller} />}
+          {leaveBehavior === 'confirm' && <EditGuard controller={controller} />}
           {controller.isChoosingSaveMode && (
             <SaveModeDialog onChoose={controller.saveCalculation} onClose={controller.cancelSave} />
           )}

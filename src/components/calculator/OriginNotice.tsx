@@ -4,7 +4,7 @@ import { useSettings } from '../../store/queries/settingsQueries';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useFormatter } from '../ui/formatterContext';
-import type { CalculatorController } from './useCalculator';
+import { useHasEdits, type CalculatorController } from './useCalculator';
 
 /** Explains values that are neither the defaults nor the record as saved: a restored draft, or current rates. */
 export function OriginNotice<TValues extends CommonValues>({
@@ -13,6 +13,7 @@ export function OriginNotice<TValues extends CommonValues>({
   controller: CalculatorController<TValues>;
 }): ReactNode {
   const { saved, repricing, isShowingSavedRates, isDraftRestored } = controller.origin;
+  const hasEdits = useHasEdits(controller);
   const savedFormatter = useFormatter(saved?.currency);
   const { currency, formatFigure, localizeText } = useFormatter(useSettings().currency);
 
@@ -40,7 +41,7 @@ export function OriginNotice<TValues extends CommonValues>({
       message={
         isShowingSavedRates
           ? "Showing the saved rates, not today's"
-          : `Saved at ${savedFigure}. On today's rates: ${currentFigure}.`
+          : `Saved at ${savedFigure}. On today's rates${hasEdits ? ', before your edits' : ''}: ${currentFigure}.`
       }
       detail={changes.join('\n')}
     >

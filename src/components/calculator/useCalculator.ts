@@ -1,9 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { createCalculationContent } from '../../store/domain/calculators/calculationContent';
 import type { Calculator, CommonValues } from '../../store/domain/calculators/calculator';
 import {
   createNewOrigin,
+  detectRepricing,
   hasSameContent,
   repriceValues,
   type CalculatorState,
@@ -73,30 +75,23 @@ export function useCalculator<TValues extends CommonValues>(
   /** Resolves to false when the write fails; `hasSaveFailed` then reports it. */
   async function writeRecord(input: CommonValues, id: string): Promise<boolean> {
     const values = getValues();
-    const outputs = calculator.calculateResult(input);
-    const summary = calculator.formatSummary(input, outputs);
-    const quoteLine = calculator.createQuoteLine?.(input, outputs) ?? null;
-    const { title, customer, unit } = input;
+    const record = { ...createCalculationContent(calculator, values, input), id, currency };
     try {
-      await saveMutation.mutateAsync({
-        id,
-        tool: calculator.tool,
-        title,
-        customer,
-        unit,
-        currency,
-        summary,
-        quoteLine,
-        inputs: values,
-        outputs,
-      });
+      await saveMutation.mutateAsync(record);
     } catch {
       return false;
     }
     const defaultValues = applyRates(calculator.createDefaultValues(settings, values));
-    // A form that stays on saved rates keeps its banner.
-    const nextOrigin = origin.isShowingSavedRates ? { defaultValues } : createNewOrigin(defaultValues);
-    originStore.setState({ ...nextOrigin, saved: { id, values, currency } });
+    const repricing = origin.isShowingSavedRates
+      ? detectRepricing(calculator, record, papers, settings)
+      : null;
+    const saved = { id, values, currency, quoteLine: record.quoteLine };
+    originStore.setState({
+      ...createNewOrigin(defaultValues),
+      saved,
+      repricing,
+      isShowingSavedRates: repricing !== null,
+    });
     return true;
   }
 
@@ -128,8 +123,9 @@ export function useCalculator<TValues extends CommonValues>(
         if (missingRates.length > 0)
           return form.inputs.focusFirst(missingRates.map((rate) => rate.fieldName));
         const { saved } = originStore.getState();
-        if (saved?.currency === currency && hasSameContent(getValues(), saved.values))
-          return onSaved(saved.id);
+        const { quoteLine } = createCalculationContent(calculator, getValues(), input);
+        const hasSavedPrice = saved?.currency === currency && isEqual(saved.quoteLine, quoteLine);
+        if (hasSavedPrice && hasSameContent(getValues(), saved.values)) return onSaved(saved.id);
         const id = createUuid();
         if (await writeRecord(input, id)) await onSaved(id);
       }),
@@ -152,4 +148,11 @@ export function useCalculator<TValues extends CommonValues>(
       );
     },
   };
+}
+
+export function useHasEdits<TValues extends CommonValues>({
+  form,
+  hasEdits,
+}: CalculatorController<TValues>): boolean {
+  return useStore(form.store, ({ values }) => hasEdits(values));
 }

@@ -35,7 +35,7 @@ export function CartonScreen(): ReactNode {
       calculator={cartonCalculator}
       title="Carton cost"
       barResult={<CartonBarResult />}
-      keepsDraft
+      unsavedEdits="keepDraft"
     >
       <SizeSection />
       <BoardSection />

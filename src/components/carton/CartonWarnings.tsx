@@ -8,10 +8,11 @@ import {
   HIGH_WASTAGE_PCT,
   listZeroRateLayers,
   type SwapSaving,
+  type UnitSuspicion,
 } from '../../store/domain/calculators/carton/cartonWarnings';
 import { describeCartonSize } from '../../store/domain/cartonSize';
 import type { Decimal } from '../../store/domain/decimal';
-import type { Unit } from '../../store/domain/length';
+import { getRequiredSuffix } from '../../store/domain/input/parseLength';
 import { CARTON_DIMENSION_NAMES } from '../calculator/CartonSizeFields';
 import { useCalculatorInput, useCalculatorResult } from '../calculator/useCalculatorResult';
 import { useIsKeypadTarget } from '../form/keypadStore';
@@ -20,25 +21,29 @@ import { Notice } from '../ui/Notice';
 import { showSnackbar } from '../ui/Snackbar';
 import { useFormatter } from '../ui/formatterContext';
 
-function UnitWarning({ input, likelyUnit }: { input: CartonInput; likelyUnit: Unit }): ReactNode {
+const SUSPICION_TEXTS = { mixed: 'mixes units', small: 'is a very small box', large: 'is a very large box' };
+
+function UnitWarning({ input, reason, likelyUnit }: UnitSuspicion & { input: CartonInput }): ReactNode {
   const { localizeText } = useFormatter();
   const { setValue } = useFormContext<CartonValues>();
 
   function reinterpretSize(): void {
-    CARTON_DIMENSION_NAMES.forEach((name) =>
-      setValue(name, { text: input[name].numberText, unit: likelyUnit }),
-    );
-    setValue('unit', likelyUnit);
+    const unit = likelyUnit === 'in' ? 'in' : 'mm';
+    for (const name of CARTON_DIMENSION_NAMES) {
+      const { numberText } = input[name];
+      setValue(name, { text: numberText + getRequiredSuffix(numberText, likelyUnit, unit), unit });
+    }
+    setValue('unit', unit);
   }
 
   return (
     <Notice
       tone="warning"
       testID="warning-unit"
-      message={`${localizeText(describeCartonSize(input))} is a very ${likelyUnit === 'in' ? 'small' : 'large'} box`}
+      message={`${localizeText(describeCartonSize(input))} ${SUSPICION_TEXTS[reason]}`}
     >
       <Button
-        label={likelyUnit === 'in' ? 'Read as inches' : 'Read as mm'}
+        label={`Read as ${likelyUnit === 'in' ? 'inches' : likelyUnit}`}
         variant="plain"
         testID="action-reinterpretUnit"
         onPress={reinterpretSize}
@@ -88,8 +93,8 @@ export function SizeWarnings(): ReactNode {
   const isTypingLength = useIsKeypadTarget('length');
   if (!evaluation) return null;
   const { input, result } = evaluation;
-  const likelyUnit = detectLikelyUnit(input);
-  if (likelyUnit) return <UnitWarning input={input} likelyUnit={likelyUnit} />;
+  const suspicion = detectLikelyUnit(input);
+  if (suspicion) return <UnitWarning input={input} {...suspicion} />;
   const saving = isTypingLength ? null : calculateSwapSaving(input, result);
   return saving && <SwapWarning saving={saving} unitPrice={result.price?.unitPrice} />;
 }

@@ -31,7 +31,8 @@ interface NumericInputProps extends FieldProps {
 export function NumericInput({
   text,
   keypadMode,
-  switchUnit = 'mm',
+  // Under 'in', a stray "/" in a field that is not a length gains no unit suffix.
+  switchUnit = 'in',
   acceptsSize = false,
   isUnfinished,
   onChangeText,

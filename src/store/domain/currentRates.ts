@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import uniqWith from 'lodash/uniqWith';
 import { getActiveLayers, type BoardValues, type LayerValues } from './board';
 import { Decimal } from './decimal';
 import type { Flute, FluteFactors } from './flute';
@@ -47,14 +49,16 @@ export function applyCurrentBoardRates<TValues extends BoardValues>(
   values: TValues,
   rates: CurrentRates,
 ): RepricedValues<TValues> {
+  const findPaper = (layer: LayerValues): Paper | undefined =>
+    rates.papers.find(({ id }) => id === layer.paperId);
   const layers = values.layers.map((layer) => {
-    const paper = rates.papers.find(({ id }) => id === layer.paperId);
+    const paper = findPaper(layer);
     return paper ? linkPaper(layer, paper) : layer;
   });
   const activeLayers = getActiveLayers(values);
-  const paperChanges = rates.papers.flatMap((paper) => {
-    const layer = activeLayers.find(({ paperId }) => paperId === paper.id);
-    if (!layer) return [];
+  const paperChanges = activeLayers.flatMap((layer) => {
+    const paper = findPaper(layer);
+    if (!paper) return [];
     return [
       { subject: `${paper.name} rate`, savedValue: layer.ratePerKg, currentValue: paper.ratePerKg },
       { subject: `${paper.name} GSM`, savedValue: layer.gsm, currentValue: paper.gsm },
@@ -62,5 +66,5 @@ export function applyCurrentBoardRates<TValues extends BoardValues>(
   });
   const usedFlutes = activeLayers.flatMap((layer) => layer.flute ?? []);
   const repriced = applyCurrentFluteFactors({ ...values, layers }, usedFlutes, rates);
-  return { values: repriced.values, changes: [...paperChanges, ...repriced.changes] };
+  return { values: repriced.values, changes: [...uniqWith(paperChanges, isEqual), ...repriced.changes] };
 }

@@ -63,3 +63,14 @@ test.each([null, 'text', {}, { ...savedValues, layers: 3 }, { ...savedValues, le
     );
   },
 );
+
+test('every layer of a paper is compared with its current rate', () => {
+  const paper = { id: 'kraft', name: 'Kraft', gsm: '150', ratePerKg: '50' };
+  const layers = savedValues.layers.map((layer) => (layer.flute ? layer : { ...layer, paperId: 'kraft' }));
+  layers[0].ratePerKg = '50';
+  const { origin } = openCarton({
+    papers: [paper],
+    record: { ...record, inputs: { ...savedValues, layers } },
+  });
+  expect(origin.repricing.changes).toEqual([{ subject: 'Kraft rate', savedValue: '40', currentValue: '50' }]);
+});

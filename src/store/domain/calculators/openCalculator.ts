@@ -26,7 +26,7 @@ export interface Repricing {
 export interface FormOrigin<TValues> {
   defaultValues: TValues;
   /** The stored state of the record that the form is editing. */
-  saved: { id: string; values: TValues; currency: string } | null;
+  saved: (Pick<Calculation, 'id' | 'currency' | 'quoteLine'> & { values: TValues }) | null;
   repricing: Repricing | null;
   isShowingSavedRates: boolean;
   isDraftRestored: boolean;
@@ -56,6 +56,21 @@ export function hasSameContent(left: CommonValues, right: CommonValues): boolean
   return isEqual({ ...left, unit: right.unit }, right);
 }
 
+/** Returns null when the current rates and currency leave `record` as it was saved. */
+export function detectRepricing<TValues extends CommonValues>(
+  calculator: ValuesCalculator<TValues>,
+  record: Pick<Calculation, 'currency' | 'summary'> & { inputs: TValues },
+  papers: readonly Paper[],
+  { fluteFactors, numberFormat, currency }: Settings,
+): Repricing | null {
+  const { values, changes } = repriceValues(calculator, record.inputs, { papers, fluteFactors });
+  if (changes.length === 0 && record.currency === currency) return null;
+  const input = calculator.createSchema(numberFormat).parse(values);
+  const currentHeadline = calculator.formatSummary(input, calculator.calculateResult(input)).headline;
+  if (changes.length === 0 && currentHeadline.kind !== 'unitPrice') return null;
+  return { savedHeadline: record.summary.headline, currentHeadline, changes };
+}
+
 /** Decides what the form starts with. Returns null when `sources.record` is unreadable. */
 export function openCalculator<TValues extends CommonValues>(
   calculator: ValuesCalculator<TValues>,
@@ -77,14 +92,10 @@ export function openCalculator<TValues extends CommonValues>(
   }
 
   if (!isValidValues(schema, record.inputs)) return null;
-  const { values, changes } = repriceValues(calculator, record.inputs, rates);
-  const { id, currency } = record;
-  if (changes.length === 0 && currency === settings.currency) {
-    // Rates of hidden layers and unused flutes can differ without making the form a changed record.
-    return { values, origin: { ...origin, saved: { id, values, currency } } };
-  }
-  const input = schema.parse(values);
-  const currentHeadline = calculator.formatSummary(input, calculator.calculateResult(input)).headline;
-  const repricing = { savedHeadline: record.summary.headline, currentHeadline, changes };
-  return { values, origin: { ...origin, saved: { id, values: record.inputs, currency }, repricing } };
+  const { values } = repriceValues(calculator, record.inputs, rates);
+  const { id, currency, quoteLine } = record;
+  const repricing = detectRepricing(calculator, { ...record, inputs: record.inputs }, papers, settings);
+  // Rates of hidden layers and unused flutes can differ without making the form a changed record.
+  const saved = { id, values: repricing ? record.inputs : values, currency, quoteLine };
+  return { values, origin: { ...origin, saved, repricing } };
 }

@@ -54,7 +54,7 @@ const UNFINISHED_PATTERNS = [
   /^\d+ ?[ -] ?\d{0,2}$/,
   /^[\d -]+\/[136]?$/,
   /^[\d.,/ -]+(m|c|i|inc|inche|['’])$/i,
-  /^\d{1,3}([., ]\d{2,3})+[., ]\d{0,2}$/,
+  /^\d{1,3}(([., ]\d{2,3})+[., ]|,)\d{0,2}$/,
 ];
 
 /** Tells whether more keys can still turn canonical `text` into a valid value. */

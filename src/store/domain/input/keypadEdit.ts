@@ -1,7 +1,7 @@
 import { ZERO, type Decimal } from '../decimal';
 import { convertFromMm, formatMixedNumber, type LengthUnit } from '../length';
 import { normalizeNumericText } from './normalizeNumericText';
-import { parseLength, splitLengthText, type LengthParseOptions } from './parseLength';
+import { getRequiredSuffix, parseLength, splitLengthText, type LengthParseOptions } from './parseLength';
 
 export interface TextSelection {
   start: number;
@@ -47,7 +47,7 @@ function deleteBackward({ text, selection }: EditState, options: LengthParseOpti
   const endsInFraction = textAfter === '' && /\/\d+$/.test(text);
   return createState(
     remainingText,
-    endsInFraction ? getRequiredSuffix(remainingText, 'in', options) : textAfter,
+    endsInFraction ? getRequiredSuffix(remainingText, 'in', options.unit) : textAfter,
   );
 }
 
@@ -62,12 +62,7 @@ function replaceLastInches(
   const result = parseLength(numberText, { ...options, unit: 'in' });
   if (!result.isValid && result.code !== 'required') return createState(text);
   const nextText = formatValue(result.isValid ? convertFromMm(result.value.mm, 'in') : ZERO);
-  return createState(precedingText + nextText, getRequiredSuffix(nextText, 'in', options));
-}
-
-/** Returns the suffix that makes `numberText` read as `unit`; empty if it already does. */
-function getRequiredSuffix(numberText: string, unit: LengthUnit, options: LengthParseOptions): string {
-  return splitLengthText(numberText, options.unit).unit === unit ? '' : ` ${unit}`;
+  return createState(precedingText + nextText, getRequiredSuffix(nextText, 'in', options.unit));
 }
 
 export function applyKeypadEdit(
@@ -79,8 +74,15 @@ export function applyKeypadEdit(
   const textAfter = text.slice(selection.end);
   const isNumberSelected = !hasDigit(textBefore + textAfter);
   switch (edit.type) {
-    case 'insert':
-      return createState(textBefore + edit.text, textAfter);
+    case 'insert': {
+      // A key that replaces the whole value keeps the unit that the field was showing.
+      const shownUnit = splitLengthText(normalizeNumericText(text), options.unit).unit;
+      const isReplacing = textBefore + textAfter === '';
+      return createState(
+        textBefore + edit.text,
+        isReplacing ? getRequiredSuffix(edit.text, shownUnit, options.unit) : textAfter,
+      );
+    }
     case 'backspace':
       return deleteBackward({ text, selection }, options);
     case 'clear':
@@ -100,7 +102,7 @@ export function applyKeypadEdit(
       // The number stays selected or keeps the caret, so the unit can be chosen before or after the digits.
       const { numberText } = splitLengthText(normalizeNumericText(text), options.unit);
       return {
-        text: numberText + getRequiredSuffix(numberText, edit.unit, options),
+        text: numberText + getRequiredSuffix(numberText, edit.unit, options.unit),
         selection: { start: isNumberSelected ? 0 : numberText.length, end: numberText.length },
       };
     }

@@ -30,11 +30,23 @@ test.each([
 });
 
 test.each(NUMBER_FORMATS)('an integer field reads either separator as grouping in %s', (numberFormat) => {
-  const outcomes = ['1,250', '1.250', '1,00,000', '1250.00', '12.5', '0.250'].map((text) =>
-    getOutcome(text, { numberFormat, isInteger: true }),
-  );
+  const outcomes = [
+    '1,250',
+    '1.250',
+    '1,00,000',
+    swapSeparators('1250.00', numberFormat),
+    '12.5',
+    '0.250',
+  ].map((text) => getOutcome(text, { numberFormat, isInteger: true }));
   expect(outcomes).toEqual(['1250', '1250', '100000', '1250', 'invalidNumber', 'invalidNumber']);
 });
+
+test.each(['1000,000', '50,00', '10,0000', '1000.000'])(
+  'an integer field refuses the mistyped grouping %j',
+  (text) => {
+    expect(getOutcome(text, { isInteger: true })).toBe('invalidNumber');
+  },
+);
 
 test.each(NUMBER_FORMATS)('format then parse round-trips in %s', (numberFormat) => {
   const { formatFixed } = createFormatter(numberFormat, '');

@@ -42,7 +42,12 @@ function canonicalizeUnsignedText(text: string, options: DecimalParseOptions): s
   const isWellGrouped = [/^\d*$/, THOUSANDS_PATTERN, LAKH_PATTERN].some((pattern) =>
     pattern.test(integerPart),
   );
-  if (!isWellGrouped || /\D/.test(fractionPart)) {
+  // In an integer field, "50,00" and "1000,000" are mistyped digit groups, not 50 and 1000.
+  const isDecimalSeparator = [getDecimalSeparator(options.numberFormat), ARABIC_DECIMAL_SEPARATOR].includes(
+    text.charAt(decimalIndex),
+  );
+  const hasMistypedGroup = options.isInteger && fractionPart.length > (isDecimalSeparator ? 2 : 0);
+  if (!isWellGrouped || hasMistypedGroup || /\D/.test(fractionPart)) {
     return createFailure('invalidNumber', 'Check the points, commas and spaces in this number');
   }
   const integerDigits = integerPart.replace(/\D|^0+/g, '') || '0';

@@ -31,6 +31,11 @@ export function splitLengthText(text: string, defaultUnit: Unit): LengthTextPart
   return { numberText: text.slice(0, match.index), suffix: match[0], unit: metricUnit ?? 'in' };
 }
 
+/** Returns the suffix that makes `numberText` read as `unit`; empty if it already does. */
+export function getRequiredSuffix(numberText: string, unit: LengthUnit, defaultUnit: Unit): string {
+  return splitLengthText(numberText, defaultUnit).unit === unit ? '' : ` ${unit}`;
+}
+
 /** Lists the mixed numbers that give `numerator`/`denominator` when their space is omitted. */
 function listMixedNumbers(numerator: string, denominator: string): string[] {
   return [1, 2]

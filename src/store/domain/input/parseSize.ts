@@ -2,7 +2,13 @@ import type { LengthEntry, LengthUnit, Unit } from '../length';
 import { MAX_NUMERIC_TEXT_LENGTH, RANGES } from '../limits';
 import { checkRange } from './checkRange';
 import { normalizeNumericText } from './normalizeNumericText';
-import { parseLength, splitLengthText, type LengthParseOptions, type LengthTextParts } from './parseLength';
+import {
+  getRequiredSuffix,
+  parseLength,
+  splitLengthText,
+  type LengthParseOptions,
+  type LengthTextParts,
+} from './parseLength';
 
 const DIMENSION_LABELS = { length: 'Length', width: 'Width', height: 'Height' } as const;
 export type DimensionName = keyof typeof DIMENSION_LABELS;
@@ -46,10 +52,12 @@ function parseSizePart(
   sharedUnit: LengthUnit | null,
   options: LengthParseOptions,
 ): LengthEntry | string {
-  const impliedUnit = splitLengthText(part.numberText, options.unit).unit;
   const unit = part.suffix ? part.unit : (sharedUnit ?? (part.numberText.includes('/') ? 'in' : null));
   if (!unit) return 'Add its unit';
-  const result = parseLength(unit === impliedUnit ? part.numberText : `${part.numberText} ${unit}`, options);
+  const result = parseLength(
+    part.numberText + getRequiredSuffix(part.numberText, unit, options.unit),
+    options,
+  );
   if (!result.isValid) return result.message;
   return (
     checkRange(result.value.mm, RANGES.dimension)?.message ?? {

@@ -1,14 +1,15 @@
 import { getLayerLabel } from '../../board';
-import { calculatePercentage, Decimal } from '../../decimal';
-import { convertFromMm, type Unit } from '../../length';
+import type { Decimal } from '../../decimal';
+import { calculatePercentage } from '../../decimal';
+import { convertFromMm, type Length, type LengthUnit } from '../../length';
 import { calculateCarton, type CartonResult } from './cartonResult';
 import type { CartonInput } from './cartonSchema';
 
 export const HIGH_WASTAGE_PCT = 25;
 
-/** A box whose longest side is at most this many millimetres was probably measured in inches. */
+/** A side of at most this many millimetres may have been measured in inches. */
 const MAX_SUSPECT_MM = 60;
-/** A box whose longest side is at least this many inches was probably measured in millimetres. */
+/** A side of at least this many inches may have been measured in millimetres. */
 const MIN_SUSPECT_INCHES = 100;
 
 export interface SwapSaving {
@@ -27,13 +28,30 @@ export function calculateSwapSaving(input: CartonInput, result: CartonResult): S
   };
 }
 
-/** Returns the unit that the size was probably measured in, if it is not the one that it was read in. */
-export function detectLikelyUnit({ length, width, height }: CartonInput): Unit | null {
+export interface UnitSuspicion {
+  reason: 'mixed' | 'small' | 'large';
+  likelyUnit: LengthUnit;
+}
+
+function isSuspectSide({ mm, unit, numberText }: Length): boolean {
+  if (unit === 'mm') return mm.lte(MAX_SUSPECT_MM);
+  return unit === 'in' && !numberText.includes('/') && convertFromMm(mm, 'in').gte(MIN_SUSPECT_INCHES);
+}
+
+/** Returns the unit that the whole size was probably measured in, if a side was read in another. */
+export function detectLikelyUnit({ length, width, height }: CartonInput): UnitSuspicion | null {
   const sides = [length, width, height];
-  if (sides.some((side) => side.unit !== length.unit || side.numberText.includes('/'))) return null;
-  const longestSide = convertFromMm(Decimal.max(...sides.map((side) => side.mm)), length.unit);
-  if (length.unit === 'mm' && longestSide.lte(MAX_SUSPECT_MM)) return 'in';
-  return length.unit === 'in' && longestSide.gte(MIN_SUSPECT_INCHES) ? 'mm' : null;
+  const usualSides = sides.filter((side) => !isSuspectSide(side));
+  const [firstUsualSide] = usualSides;
+  if (sides.every((side) => side.unit === length.unit)) {
+    if (length.unit === 'mm') return firstUsualSide ? null : { reason: 'small', likelyUnit: 'in' };
+    return sides.some(isSuspectSide) ? { reason: 'large', likelyUnit: 'mm' } : null;
+  }
+  // Mixed units alone are normal while a size is being retyped after a switch.
+  const hasStraySide = sides.some(
+    (side) => isSuspectSide(side) && usualSides.every(({ unit }) => unit !== side.unit),
+  );
+  return firstUsualSide && hasStraySide ? { reason: 'mixed', likelyUnit: firstUsualSide.unit } : null;
 }
 
 export function listZeroRateLayers({ layers }: CartonInput): string[] {
