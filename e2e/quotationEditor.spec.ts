@@ -91,6 +91,25 @@ test('removes a line, and restores it with Undo', async ({ app }) => {
   await app.expectResults({ subtotal: '21030.00' });
 });
 
+test('Undo restores both lines that a double tap removes, and keeps a later edit', async ({ app }) => {
+  await openSampleQuotation(app, { lines: createLines(3) });
+  for (const action of ['removeLine.0', 'removeLine.0']) await app.pressAction(action);
+  await expect(app.getById('snackbar')).toContainText('2 lines removed');
+  await app.pressAction('undo');
+  await expectFieldValues(app, {
+    'lines.0.quantity': '1000',
+    'lines.1.quantity': '1001',
+    'lines.2.quantity': '1002',
+  });
+
+  await app.pressAction('removeLine.0');
+  await app.fillFields({ 'lines.0.description': 'Edited' });
+  await app.pressAction('removeLine.0');
+  await expect(app.getById('snackbar')).toContainText('Line 1 removed');
+  await app.pressAction('undo');
+  await expectFieldValues(app, { 'lines.0.description': 'Edited', 'lines.1.quantity': '1002' });
+});
+
 test('stops at 200 lines, and Save leads to an invalid line on another page', async ({ app }) => {
   await openSampleQuotation(app, { lines: createLines(199) });
   await addLine(app, 199, ['Last line', '5', '']);

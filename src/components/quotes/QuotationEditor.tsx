@@ -70,7 +70,7 @@ export function QuotationEditor({ id, sources }: { id: string; sources: Quotatio
     <FormatterContext value={formatter}>
       <KeypadContext value={keypadStore}>
         <Form form={form}>
-          <TotalsProvider form={form}>
+          <TotalsProvider>
             <Screen title="Quotation" headerActions={headerActions} footer={footer}>
               <ScrollArea>
                 {refusalMessage && (

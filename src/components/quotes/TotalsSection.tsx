@@ -1,30 +1,38 @@
-import { createContext, memo, use, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useStore } from 'zustand';
-import type { QuotationTotals } from '../../store/domain/quotation';
+import memoize from 'lodash/memoize';
+import { createContext, memo, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { QuotationTotals, QuotationValues } from '../../store/domain/quotation';
 import { createLiveTotalsCalculator } from '../../store/domain/quotationSchema';
 import { ResultRow } from '../calculator/ResultRow';
 import { ResultText } from '../calculator/ResultText';
 import { DecimalField } from '../form/DecimalField';
+import { useLiveFormState } from '../form/Form';
 import { Card, CardHeader, Divider } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 import { MAX_BAR_FONT_SCALE } from '../ui/tokens';
-import type { QuotationForm } from './useQuotationEditor';
 
-const TotalsContext = createContext<QuotationTotals | null>(null);
+type TotalsSelector = (values: QuotationValues) => QuotationTotals | null;
 
-/** Calculates the totals once per edit, for the section and the bar. */
-export function TotalsProvider({ form, children }: PropsWithChildren<{ form: QuotationForm }>): ReactNode {
-  const [calculateLiveTotals] = useState(createLiveTotalsCalculator);
-  const values = useStore(form.store, (state) => state.values);
-  const totals = useMemo(() => calculateLiveTotals(values), [calculateLiveTotals, values]);
-  return <TotalsContext value={totals}>{children}</TotalsContext>;
+/** Holds a stable function: a context value that changed on each key would make React visit every line. */
+const TotalsContext = createContext<TotalsSelector>(() => null);
+
+function createTotalsSelector(): TotalsSelector {
+  return Object.assign(memoize(createLiveTotalsCalculator()), { cache: new WeakMap() });
 }
 
-function useAmountText(name: keyof QuotationTotals): string | null {
-  const totals = use(TotalsContext);
+/** Calculates the totals once per edit, for the section and the bar. */
+export function TotalsProvider({ children }: PropsWithChildren): ReactNode {
+  const [selectTotals] = useState(createTotalsSelector);
+  return <TotalsContext value={selectTotals}>{children}</TotalsContext>;
+}
+
+function useAmountText(name: keyof QuotationTotals): string | undefined {
+  const selectTotals = use(TotalsContext);
   const { formatAmount } = useFormatter();
-  return totals && formatAmount(totals[name]);
+  return useLiveFormState(({ values }) => {
+    const totals = selectTotals(values as QuotationValues);
+    return totals ? formatAmount(totals[name]) : undefined;
+  });
 }
 
 function TotalRows(): ReactNode {
