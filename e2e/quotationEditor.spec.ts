@@ -199,7 +199,7 @@ test('the list pages to its last row, and shows a damaged quotation as unreadabl
     await page.mouse.wheel(0, 5000);
     await expect(unreadableRow).toBeInViewport({ timeout: 500 });
   }).toPass();
-  expect(await rows.count()).toBeLessThan(50);
+  await expect(rows.filter({ hasText: 'Q-0090' }), 'a distant row is unmounted').toHaveCount(0);
   await unreadableRow.click();
   await expect(page.getByRole('heading', { name: 'Unreadable record' })).toBeVisible();
 });
