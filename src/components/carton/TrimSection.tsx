@@ -26,11 +26,11 @@ const PIECE_COUNT_OPTIONS = [
 
 function describeTrim(values: CartonValues): string {
   const descriptions = FIELD_NAMES.filter((name) => values[name].text !== '').map((name) => {
-    const entry = convertEntryForDisplay(
-      values[name],
-      name === 'reelWidth' ? values.reelUnits[values.unit] : values.unit,
+    const switchUnit = name === 'reelWidth' ? values.reelUnits[values.unit] : values.unit;
+    const { numberText, unit } = splitLengthText(
+      convertEntryForDisplay(values[name], switchUnit),
+      switchUnit,
     );
-    const { numberText, unit } = splitLengthText(entry.text, entry.unit);
     return `${SUMMARY_LABELS[name]} ${numberText} ${unit}`;
   });
   return `${values.pieceCount === '1' ? 'One' : 'Two'}-piece · ${descriptions.join(' · ') || 'no trim'}`;

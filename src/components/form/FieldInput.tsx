@@ -19,7 +19,7 @@ export interface FieldProps {
   testName?: string;
   placeholder?: string;
   hint?: string;
-  autoFocus?: boolean;
+
   /** The field wraps to its own line rather than become narrower than this, scaled with the text size. */
   minWidth?: number;
 }
@@ -97,7 +97,7 @@ function InputBox({
           testID={`field-${testName}`}
           aria-label={unitLabel ? `${label}, ${unitLabel}` : label}
           aria-invalid={hasMessage}
-          autoFocus={props.autoFocus}
+
           autoComplete="off"
           placeholder={props.placeholder}
           {...themeProps}

@@ -38,9 +38,9 @@ export const LengthField = memo(function LengthField({
   const { getValues, setValue } = useFormContext<Record<string, LengthEntry>>();
   const [switchUnit] = useFieldValue<Unit>(unitName);
   const [entry, setEntry] = useFieldValue<LengthEntry>(props.name);
-  const shownEntry = convertEntryForDisplay(entry, switchUnit);
-  const [text, setTypedText] = useTypedText(shownEntry.text);
-  const shownUnit = splitLengthText(shownEntry.text, shownEntry.unit).unit;
+  const shownText = convertEntryForDisplay(entry, switchUnit);
+  const [text, setTypedText] = useTypedText(shownText);
+  const shownUnit = splitLengthText(shownText, switchUnit).unit;
 
   function parseEntryAsSize({ text: sizeText, unit }: LengthEntry): ReturnType<typeof parseSize> {
     return sizeNames ? parseSize(sizeText, sizeNames, { numberFormat: CANONICAL_FORMAT, unit }) : null;

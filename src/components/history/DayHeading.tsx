@@ -1,26 +1,14 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
-import { formatRelativeDay, getLocalDate, parseLocalDate } from '../../store/domain/localDate';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GroupLabel } from '../ui/Card';
 import { spacing } from '../ui/tokens';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function getStartOfToday(): number {
-  return parseLocalDate(getLocalDate(Date.now())).getTime();
-}
+import { useDayFormatter } from '../ui/useDayFormatter';
 
 export function DayHeading({ timestamp }: { timestamp: number | null }): ReactNode {
-  // A tab stays mounted overnight, so "Today" is evaluated again whenever the app returns to the foreground.
-  const startOfToday = useSyncExternalStore(subscribeToAppState, getStartOfToday);
+  const formatDay = useDayFormatter();
   return (
     <View testID="heading-day" style={styles.heading}>
-      <GroupLabel>
-        {timestamp === null ? 'Unknown date' : formatRelativeDay(timestamp, startOfToday)}
-      </GroupLabel>
+      <GroupLabel>{timestamp === null ? 'Unknown date' : formatDay(timestamp)}</GroupLabel>
     </View>
   );
 }

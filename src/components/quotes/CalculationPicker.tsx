@@ -1,13 +1,12 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
-import { getCalculationTitle, type CalculationListItem } from '../../store/domain/calculation';
-import { formatRelativeDay } from '../../store/domain/localDate';
+import type { CalculationListItem } from '../../store/domain/calculation';
 import { usePricedCalculations } from '../../store/queries/calculationQueries';
 import { SearchField } from '../history/SearchField';
 import { useHistoryFilter } from '../history/useHistoryFilter';
+import { CalculationRow } from '../tools/CalculationRow';
 import { TOOL_CATALOG } from '../tools/toolCatalog';
 import { Dialog } from '../ui/Dialog';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 import { PagedQueryList } from './PagedQueryList';
@@ -19,7 +18,7 @@ interface CalculationPickerProps {
 
 /** Offers the saved calculations that have a price in the surrounding formatter's currency. */
 export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): ReactNode {
-  const { currency, numberFormat, formatFigure, localizeText } = useFormatter();
+  const { currency } = useFormatter();
   const { filter, typedText, changeTypedText } = useHistoryFilter();
   const query = usePricedCalculations(currency, filter.searchText);
   return (
@@ -42,19 +41,10 @@ export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): 
           message: `Calculations saved with a price in ${currency} are listed here.`,
         }}
         renderRecord={(calculation) => (
-          <ListRow
+          <CalculationRow
             testID="row-calculation"
             icon={TOOL_CATALOG[calculation.tool].icon}
-            title={getCalculationTitle(calculation, numberFormat)}
-            detail={[calculation.customer, localizeText(calculation.summary.detail)]
-              .filter(Boolean)
-              .join(' · ')}
-            value={
-              calculation.quoteLine
-                ? formatFigure({ kind: 'unitPrice', value: calculation.quoteLine.unitPrice })
-                : undefined
-            }
-            valueCaption={formatRelativeDay(calculation.updatedAt)}
+            calculation={calculation}
             onPress={() => onPick(calculation)}
           />
         )}

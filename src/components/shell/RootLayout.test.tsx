@@ -32,9 +32,9 @@ test('a failed read of the settings writes nothing, and Retry loads the stored v
       await screen.findByText('Could not open your records');
     },
   );
+  expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
   fireEvent.press(screen.getByTestId('action-retry'));
   expect(await screen.findByTestId('field-marginPct')).toHaveDisplayValue('22');
-  expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
 });
 
 test('a render error is reported, and the boundary leads to the hub', async () => {

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Dialog } from './Dialog';
 import { ListRow } from './ListRow';
-import type { ChoiceProps, Option } from './SegmentedControl';
+import type { ChoiceProps } from './SegmentedControl';
 
 interface OptionDialogProps<TValue extends string> extends ChoiceProps<TValue> {
-  options: readonly (Option<TValue> & { detail?: string })[];
   onClose: () => void;
 }
 
@@ -29,7 +28,7 @@ export function OptionDialog<TValue extends string>({
             aria-checked={option.value === value}
             testID={`option-${name}-${option.value}`}
             title={option.label}
-            detail={option.detail}
+
             trailingIcon={option.value === value ? Check : undefined}
             onPress={() => {
               onChange(option.value);

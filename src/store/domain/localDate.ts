@@ -24,7 +24,7 @@ export function formatLocalDate(localDate: LocalDate): string {
   return format(parseLocalDate(localDate), 'd MMM yyyy');
 }
 
-export function formatRelativeDay(timestamp: number, now: number = Date.now()): string {
+export function formatRelativeDay(timestamp: number, now: number): string {
   return (
     ['Today', 'Yesterday'][differenceInCalendarDays(now, timestamp)] ??
     formatLocalDate(getLocalDate(timestamp))

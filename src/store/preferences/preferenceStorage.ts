@@ -23,3 +23,7 @@ export function writePreferences(entries: readonly [key: string, value: unknown]
 export function writePreference(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }
+
+export async function writePreferenceIfAbsent(key: string, value: unknown): Promise<void> {
+  if ((await AsyncStorage.getItem(key)) === null) await writePreference(key, value);
+}

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
 import { DEFAULT_FLUTE_FACTORS } from '../domain/flute';
 import { readSettings, writeSettings } from './settingsStorage';
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ currencySymbol: '€', decimalSeparator: ',', regionCode: 'DE' }]),
+}));
 
 /** Every value differs from its default. */
 const STORED_SETTINGS = {
@@ -16,9 +21,17 @@ const INVALID_TEXTS = ['{"unterminated', 'null', '42', '[]'];
 
 const readStoredEntries = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
-test('reading the defaults writes nothing', async () => {
-  expect(await readSettings()).toMatchObject({ defaultUnit: 'mm', defaultWastagePct: '5', theme: 'system' });
-  expect(await readStoredEntries()).toEqual([]);
+test('the currency and number format start from the region, and stay when it changes', async () => {
+  getLocales.mockReturnValueOnce([{ currencySymbol: '₹', decimalSeparator: '.', regionCode: 'IN' }]);
+  const settings = await readSettings();
+  expect(settings).toMatchObject({
+    currency: '₹',
+    numberFormat: '12,34,567.89',
+    defaultUnit: 'mm',
+    theme: 'system',
+  });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['settings.currency', 'settings.numberFormat']);
+  expect(await readSettings()).toEqual(settings);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import noop from 'lodash/noop';
 import { z } from 'zod';
 import { DEFAULT_FLUTE_FACTORS, mapFlutes } from '../domain/flute';
 import { UNITS } from '../domain/length';
@@ -6,7 +7,7 @@ import { RANGES } from '../domain/limits';
 import { NUMBER_FORMATS, selectNumberFormat } from '../domain/numberFormat';
 import { THEME_PREFERENCES, type Settings } from '../domain/settings';
 import { createStoredNumberSchema } from '../domain/storedText';
-import { readPreference, writePreferences } from './preferenceStorage';
+import { readPreference, writePreferenceIfAbsent, writePreferences } from './preferenceStorage';
 
 const percentageSchema = createStoredNumberSchema(RANGES.percentage);
 const fluteFactorsSchema = z.object(
@@ -23,7 +24,7 @@ function readSetting<TName extends keyof Settings>(
 
 export async function readSettings(): Promise<Settings> {
   const [{ currencySymbol, decimalSeparator, regionCode }] = getLocales();
-  return {
+  const settings: Settings = {
     defaultUnit: await readSetting('defaultUnit', z.enum(UNITS), 'mm'),
     currency: await readSetting('currency', z.string(), currencySymbol ?? '$'),
     numberFormat: await readSetting(
@@ -36,6 +37,11 @@ export async function readSettings(): Promise<Settings> {
     fluteFactors: await readSetting('fluteFactors', fluteFactorsSchema, DEFAULT_FLUTE_FACTORS),
     theme: await readSetting('theme', z.enum(THEME_PREFERENCES), 'system'),
   };
+  // Stored once, so that a later change of region relabels no rate. After a failure the next launch tries again.
+  for (const name of ['currency', 'numberFormat'] as const) {
+    await writePreferenceIfAbsent(`settings.${name}`, settings[name]).catch(noop);
+  }
+  return settings;
 }
 
 /** Writes only the keys in `changes`. */

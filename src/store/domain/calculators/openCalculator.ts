@@ -51,9 +51,10 @@ export function createNewOrigin<TValues>(defaultValues: TValues): FormOrigin<TVa
   return { defaultValues, saved: null, repricing: null, isShowingSavedRates: false, isDraftRestored: false };
 }
 
-/** Compares form values, ignoring the mm/in switch, which changes only the display. */
+/** Compares form values, ignoring the mm/in switches, which change only the display. */
 export function hasSameContent(left: CommonValues, right: CommonValues): boolean {
-  return isEqual({ ...left, unit: right.unit }, right);
+  const switches = { unit: null, reelUnits: null };
+  return isEqual({ ...left, ...switches }, { ...right, ...switches });
 }
 
 /** Returns null when the current rates and currency leave `record` as it was saved. */

@@ -17,12 +17,12 @@ test.each([
 });
 
 test.each([
-  ['400', 'mm', 'in', { text: '15.75', unit: 'in' }],
-  ['3 3/8', 'in', 'in', { text: '3 3/8', unit: 'in' }],
-  ['3 3/8', 'in', 'mm', { text: '85.73', unit: 'mm' }],
-  ['9.375"', 'mm', 'in', { text: '9.375', unit: 'in' }],
-  ['9 1/2 mm', 'in', 'mm', { text: '9.5', unit: 'mm' }],
-  ['40..5', 'mm', 'in', { text: '40..5', unit: 'mm' }],
+  ['400', 'mm', 'in', '15.75'],
+  ['3 3/8', 'in', 'in', '3 3/8'],
+  ['3 3/8', 'in', 'mm', '85.73'],
+  ['9.375"', 'mm', 'in', '9.375'],
+  ['9 1/2 mm', 'in', 'mm', '9.5'],
+  ['40..5', 'mm', 'in', '40..5 mm'],
 ])('%j entered on a %s screen is displayed on a %s screen', (text, unit, displayUnit, expected) => {
   expect(convertEntryForDisplay({ text, unit }, displayUnit)).toEqual(expected);
 });

@@ -5,7 +5,7 @@ import { MAX_NUMERIC_TEXT_LENGTH } from '../limits';
 import { CANONICAL_FORMAT, swapSeparators, type NumberFormat } from '../numberFormat';
 import { normalizeNumericText } from './normalizeNumericText';
 import { parseDecimal, type DecimalParseOptions } from './parseDecimal';
-import { parseLength, splitLengthText, type LengthParseOptions } from './parseLength';
+import { getRequiredSuffix, parseLength, splitLengthText, type LengthParseOptions } from './parseLength';
 
 /** Invalid text keeps its defect in the canonical format, so the schema reports the same error. */
 function canonicalizeInvalidText(text: string, numberFormat: NumberFormat): string {
@@ -38,15 +38,18 @@ export function createLengthEntry(text: string, options: LengthParseOptions): Le
   };
 }
 
-/** Returns what a field shows for `entry` while the switch is on `displayUnit`. The result is never stored. */
-export function convertEntryForDisplay(entry: LengthEntry, displayUnit: Unit): LengthEntry {
-  if (entry.unit === displayUnit || entry.text === '') return { text: entry.text, unit: displayUnit };
+/** Returns the canonical text that a field shows for `entry` while the switch is on `displayUnit`. The result is never stored. */
+export function convertEntryForDisplay(entry: LengthEntry, displayUnit: Unit): string {
+  if (entry.unit === displayUnit || entry.text === '') return entry.text;
   const result = parseLength(entry.text, { numberFormat: CANONICAL_FORMAT, unit: entry.unit });
-  if (!result.isValid) return entry;
+  if (!result.isValid) {
+    // Invalid text cannot be converted. The suffix keeps its unit when the user corrects it.
+    const typedUnit = splitLengthText(entry.text, entry.unit).unit;
+    return entry.text + getRequiredSuffix(entry.text, typedUnit, displayUnit);
+  }
   const { mm, numberText, unit } = result.value;
   const isAlreadyInUnit = unit === displayUnit && splitLengthText(numberText, displayUnit).unit === unit;
-  const text = isAlreadyInUnit ? numberText : formatPlainDecimal(convertFromMm(mm, displayUnit));
-  return { text, unit: displayUnit };
+  return isAlreadyInUnit ? numberText : formatPlainDecimal(convertFromMm(mm, displayUnit));
 }
 
 const UNFINISHED_PATTERNS = [
