@@ -17,7 +17,7 @@ import { CANONICAL_FORMAT } from '../src/store/domain/numberFormat';
 import { QUOTATION_STATUSES, type QuotationValues } from '../src/store/domain/quotation';
 import type { Settings } from '../src/store/domain/settings';
 
-const SAMPLE_SETTINGS: Settings = {
+export const SAMPLE_SETTINGS: Settings = {
   defaultUnit: 'mm',
   currency: '$',
   numberFormat: CANONICAL_FORMAT,
@@ -29,7 +29,7 @@ const SAMPLE_SETTINGS: Settings = {
 const RECORD_INTERVAL_MS = 2 * 60 * 60 * 1000;
 
 /** Builds the record that Save writes for `values`. */
-export function createSampleCalculation<TValues extends CommonValues>(
+function createSampleCalculation<TValues extends CommonValues>(
   calculator: Calculator<TValues, CommonValues, unknown>,
   { id, currency, values }: { id: string; currency: string; values: TValues },
 ): CalculationContent {

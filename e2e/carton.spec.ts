@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { cartonCases } from '../test/cases';
 import { test } from './support/app';
-import { expectFieldValues, openCartonCase } from './support/carton';
+import { openCartonCase } from './support/carton';
 
 test('acceptance check 2: the reference carton has a 1435 × 550 mm sheet of 462 GSM', async ({ app }) => {
   await app.openRoute('/');
   await app.pressAction('open-carton');
-  await expectFieldValues(app, {
+  await app.expectFieldValues({
     length: '400',
     width: '300',
     height: '250',
@@ -20,12 +20,12 @@ test('acceptance check 3: switching to inches reads 15.75 and changes no result'
   const expectedResults = { rollWeight: '3828.652', unitPrice: '21.03', sheetSizeMm: '1435 × 550' };
   await openCartonCase(app, 'reference-carton');
   await app.chooseOption('unit', 'in');
-  await expectFieldValues(app, { length: '15.75', joint: '1.38' });
+  await app.expectFieldValues({ length: '15.75', joint: '1.38' });
   await app.getField('length').tap();
   await app.tapKeys('next', 'next', 'next', 'hide');
   await app.expectResults(expectedResults);
   await app.chooseOption('unit', 'mm');
-  await expectFieldValues(app, { length: '400', joint: '35' });
+  await app.expectFieldValues({ length: '400', joint: '35' });
   await app.expectResults(expectedResults);
 });
 
@@ -104,7 +104,7 @@ test('the reel width takes inches on a mm screen, and says what width is needed'
   await app.chooseOption('reelUnits.mm', 'in');
   await app.fillFields({ reelWidth: '66' });
   await app.expectResults({ upsCount: '2' });
-  await expectFieldValues(app, { length: '600' });
+  await app.expectFieldValues({ length: '600' });
 });
 
 test('a typed thickness allowance and typed layers survive a change of ply', async ({ app }) => {
@@ -114,7 +114,7 @@ test('a typed thickness allowance and typed layers survive a change of ply', asy
   await app.expectResults({ outerSize: '606 × 406 × 406' });
   await app.chooseOption('ply', '5');
   await app.expectResults({ outerSize: '614 × 414 × 414', boardGsm: '786' });
-  await expectFieldValues(app, { 'layers.4.ratePerKg': '36' });
+  await app.expectFieldValues({ 'layers.4.ratePerKg': '36' });
 });
 
 test('one tap swaps a width that is greater than the length', async ({ app }) => {
@@ -123,7 +123,7 @@ test('one tap swaps a width that is greater than the length', async ({ app }) =>
   await app.expectResults({ unitPrice: '24.86' });
   await expect(app.getById('warning-swap')).toContainText('saves $3.83 per box');
   await app.pressAction('swapSides');
-  await expectFieldValues(app, { length: '400', width: '300' });
+  await app.expectFieldValues({ length: '400', width: '300' });
   await app.expectResults({ unitPrice: '21.03' });
 });
 
@@ -154,4 +154,25 @@ test('one side retyped in millimetres among inch sides is flagged', async ({ app
   await expect(app.getById('warning-unit')).toContainText('9 1/2 in × 6 1/4 in × 4 mm mixes units');
   await app.pressAction('reinterpretUnit');
   await app.expectResults({ sheetSizeIn: '32.88 × 10.25' });
+});
+
+test('rereading a size takes an implausible joint with it, and leaves a fraction in inches', async ({
+  app,
+}) => {
+  await app.openTool('carton');
+  await app.fillFields({ length: '400 x 300 x 9 1/2' });
+  await app.pressAction('reinterpretUnit');
+  await app.expectResults({ sheetSizeMm: '1435 × 541.3' });
+  await app.fillFields({ length: '12x10x8', joint: '1.5' });
+  await app.pressAction('reinterpretUnit');
+  await app.expectResults({ sheetSizeIn: '45.5 × 18' });
+});
+
+test('a millimetre size keyed over a centimetre size is flagged', async ({ app }) => {
+  await app.openTool('carton');
+  await app.fillFields({ length: '40*30*25 cm' });
+  await app.tapKeys(...'400', 'next', ...'300', 'next', ...'250');
+  await expect(app.getById('warning-unit')).toContainText('400 × 300 × 250 cm is a very large box');
+  await app.pressAction('reinterpretUnit');
+  await app.expectResults({ sheetSizeMm: '1435 × 550' });
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getCase } from '../test/cases';
 import { test } from './support/app';
-import { expectFieldValues, openCartonCase, reopenLatestCarton } from './support/carton';
+import { openCartonCase, reopenLatestCarton } from './support/carton';
 
 const listSavedQuantities = async (app) =>
   (await app.selectRows('SELECT inputs FROM calculations ORDER BY created_at')).map(
@@ -15,7 +15,7 @@ test('a saved carton reopens after a restart with each length as typed', async (
   await app.saveCalculation();
   await reopenLatestCarton(app);
   await app.expandSections();
-  await expectFieldValues(app, { ...getCase('mailer-with-charges').fields, ...fields });
+  await app.expectFieldValues({ ...getCase('mailer-with-charges').fields, ...fields });
   await app.expectResults(getCase('mailer-with-charges').expected);
   await expect(app.getById('notice-repricing')).toHaveCount(0);
 });
@@ -27,7 +27,7 @@ test('a failed save shows an inline error and keeps every input', async ({ app }
   );
   await app.pressAction('save');
   await expect(app.getError('save')).toBeInViewport();
-  await expectFieldValues(app, getCase('export-on-900-reel').fields);
+  await app.expectFieldValues(getCase('export-on-900-reel').fields);
 
   await app.executeSql('DROP TRIGGER fail_insert');
   await app.saveCalculation();
@@ -58,21 +58,21 @@ test('a draft survives leaving, a restart and editing a saved record', async ({ 
   await app.pressAction('back');
 
   await reopenLatestCarton(app);
-  await expectFieldValues(app, { length: '400' });
+  await app.expectFieldValues({ length: '400' });
   await app.fillFields({ length: '555' });
   await app.pressAction('back');
   await app.pressAction('confirm');
 
   await app.pressAction('open-carton');
   await expect(app.getById('notice-draft')).toBeVisible();
-  await expectFieldValues(app, { length: '777', width: '9 1/' });
+  await app.expectFieldValues({ length: '777', width: '9 1/' });
   await app.fillFields({ width: '321' });
   await app.page.reload();
-  await expectFieldValues(app, { width: '321' });
+  await app.expectFieldValues({ width: '321' });
 
   await app.pressAction('startNew');
   await app.openTool('carton');
-  await expectFieldValues(app, { length: '400' });
+  await app.expectFieldValues({ length: '400' });
   await expect(app.getById('notice-draft')).toHaveCount(0);
 });
 
@@ -81,7 +81,7 @@ test('Reset can be undone', async ({ app }) => {
   await app.pressMenuAction('reset');
   await app.expectResults({ sheetSizeMm: '1435 × 550', unitPrice: '—' });
   await app.pressAction('undo');
-  await expectFieldValues(app, getCase('export-on-900-reel').fields);
+  await app.expectFieldValues(getCase('export-on-900-reel').fields);
   await app.expectResults({ unitPrice: '77.63' });
 });
 

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { test } from './support/app';
-import { expectFieldValues } from './support/carton';
 import {
   createImageFile,
   openSampleQuotation,
@@ -28,7 +27,7 @@ test('keeps the profile across a reload, and a new prefix continues the sequence
   };
   await setUpCompany(app, fields);
   await page.reload();
-  await expectFieldValues(app, fields);
+  await app.expectFieldValues(fields);
   await expect(app.getById('hint-quotePrefix')).toContainText('SB/27/0002');
   await startQuotation(app);
   await saveEditor(app);
@@ -83,7 +82,7 @@ test('the editor leads to the profile while there is no letterhead, and keeps it
   await app.fillFields({ name: 'Sample Boxes ' });
   await saveProfile(app);
   await app.pressAction('back');
-  await expectFieldValues(app, { clientName: 'Acme Foods' });
+  await app.expectFieldValues({ clientName: 'Acme Foods' });
   await expect(app.getById('notice-letterhead')).toBeHidden();
   expect((await shareDocument(app)).html).toContain('For Sample Boxes');
 });

@@ -2,13 +2,11 @@ import { expect } from '@playwright/test';
 import { getCase } from '../test/cases';
 import { createDeckleCase, createDeckleProblem, enumerateCombinations } from '../test/deckleReference';
 import { test } from './support/app';
-import { expectFieldValues } from './support/carton';
-import { openCase } from './support/tools';
 
 const getRows = (app) => app.getById(/^result-combinations\.\d+\.widths$/);
 
 test('acceptance check 7: reel 1600 with widths 500 and 550 lists the pairs by trim', async ({ app }) => {
-  await openCase(app, getCase('deckle-2-knives'));
+  await app.openCase(getCase('deckle-2-knives'));
   await expect(getRows(app)).toHaveText(['550 + 550 mm', '550 + 500 mm', '500 + 500 mm']);
   await app.chooseOption('knifeCount', '3');
   await app.expectResults({
@@ -37,7 +35,7 @@ test('adds a width for the keypad, and removes the chosen one', async ({ app }) 
   await app.expectResults({ 'combinations.0.widths': '820 + 760' });
 
   await app.pressAction('remove-orderWidths.1');
-  await expectFieldValues(app, { 'orderWidths.0': '750', 'orderWidths.1': '760' });
+  await app.expectFieldValues({ 'orderWidths.0': '750', 'orderWidths.1': '760' });
   await app.pressAction('remove-orderWidths.0');
   await expect(getRows(app)).toHaveText(['760 + 760 mm']);
   await expect(app.getById(/^action-remove-/)).toHaveCount(0);
@@ -52,11 +50,11 @@ test('adds a width for the keypad, and removes the chosen one', async ({ app }) 
 
 test('Reset shortens the lists, and Undo restores them', async ({ app }) => {
   const testCase = getCase('deckle-random-0-8');
-  await openCase(app, testCase);
+  await app.openCase(testCase);
   await app.pressMenuAction('reset');
   await expect(app.getById(/^field-(reel|order)Widths/)).toHaveCount(3);
   await app.pressAction('undo');
-  await expectFieldValues(app, testCase.fields);
+  await app.expectFieldValues(testCase.fields);
   await app.expectResults(testCase.expected);
 });
 
@@ -81,7 +79,7 @@ test('the unit switch changes no combination, even an exact fit', async ({ app }
 test('keeps each focused field above the keypad on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const testCase = getCase('deckle-random-1-8');
-  await openCase(app, testCase);
+  await app.openCase(testCase);
   await app.getField('reelWidths.0').tap();
   for (const name of Object.keys(testCase.fields)) {
     await expect(app.getField(name)).toBeFocused();
@@ -92,7 +90,7 @@ test('keeps each focused field above the keypad on a small phone', async ({ app,
 
 test('at its limits it names each limit, and virtualises the best 500', async ({ app, page }) => {
   const problem = createDeckleProblem(20, 40);
-  await openCase(app, createDeckleCase(problem));
+  await app.openCase(createDeckleCase(problem));
   await app.pressAction('addOrderWidth');
   await expect(app.getError('orderWidths')).toHaveText('Use at most 40 ordered widths');
   await expect(app.getError('orderWidths')).toBeInViewport();
@@ -113,4 +111,25 @@ test('at its limits it names each limit, and virtualises the best 500', async ({
   const expectedWidths = enumerateCombinations(problem)[499].widths.join(' + ');
   await expect(getRows(app).last()).toHaveText(`${expectedWidths} mm`);
   expect(await getRows(app).count()).toBeLessThan(100);
+});
+
+test('one Undo restores consecutively removed widths', async ({ app }) => {
+  await app.openTool('deckle');
+  await app.pressAction('addOrderWidth');
+  await app.fillFields({ 'orderWidths.2': '300' });
+  await app.pressAction('remove-orderWidths.0');
+  await app.pressAction('remove-orderWidths.0');
+  await expect(app.getById('snackbar')).toContainText('2 ordered widths removed');
+  await app.pressAction('undo');
+  await app.expectFieldValues({ 'orderWidths.0': '750', 'orderWidths.1': '820', 'orderWidths.2': '300' });
+});
+
+test('leaving with typed widths asks first', async ({ app, page }) => {
+  await app.openRoute('/');
+  await app.pressAction('open-deckle');
+  await app.fillFields({ 'orderWidths.0': '640' });
+  await app.pressAction('back');
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await app.pressAction('cancel');
+  await app.expectFieldValues({ 'orderWidths.0': '640' });
 });

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 import { test } from './support/app';
-import { expectFieldValues } from './support/carton';
 
 test.beforeEach(({ app }) => app.openTool('carton'));
 
@@ -19,7 +18,7 @@ test('9 1/2 × 6 1/4 × 3 3/8 takes 9 taps', async ({ app }) => {
   const readTapCount = await app.startTapCounter();
   await app.getField('length').tap();
   await app.tapKeys('9', '1/2', 'next', '6', '1/4', 'next', '3', '3/8');
-  await expectFieldValues(app, { length: '9 1/2', width: '6 1/4', height: '3 3/8' });
+  await app.expectFieldValues({ length: '9 1/2', width: '6 1/4', height: '3 3/8' });
   expect(await readTapCount()).toBe(9);
 
   await app.tapKeys('next', '1', '1/4', '+1/16', '+1/16');
@@ -29,7 +28,7 @@ test('9 1/2 × 6 1/4 × 3 3/8 takes 9 taps', async ({ app }) => {
 test('a mm box takes an inch joint from the keypad', async ({ app }) => {
   await app.getField('joint').tap();
   await app.tapKeys('in', '1', '3/8');
-  await expectFieldValues(app, { joint: '1 3/8', length: '400' });
+  await app.expectFieldValues({ joint: '1 3/8', length: '400' });
   await app.expectResults({ sheetSizeMm: '1434.93 × 550' });
 });
 
@@ -47,17 +46,17 @@ test('fast and overlapping taps drop no key', async ({ app, page }) => {
   await dispatchTouch('touchStart', [firstFinger]);
   await dispatchTouch('touchStart', [firstFinger, { ...(await getKeyCentre(app, '9')), id: 1 }]);
   await dispatchTouch('touchEnd', []);
-  await expectFieldValues(app, { length: '1122', width: '345', height: '79' });
+  await app.expectFieldValues({ length: '1122', width: '345', height: '79' });
 });
 
 test('backspace deletes one character, and clears when held', async ({ app, page }) => {
   await app.getField('quantity').tap();
   await expect(app.getById('key-decimal')).toBeDisabled();
   await app.tapKeys(...'12345', 'backspace');
-  await expectFieldValues(app, { quantity: '1234' });
+  await app.expectFieldValues({ quantity: '1234' });
   const dispatchTouch = await createTouchDispatcher(page);
   await dispatchTouch('touchStart', [await getKeyCentre(app, 'backspace')]);
-  await expectFieldValues(app, { quantity: '' });
+  await app.expectFieldValues({ quantity: '' });
 });
 
 test('a mouse, the caret and a hardware keyboard work with the keypad', async ({ app, page }) => {
@@ -69,7 +68,7 @@ test('a mouse, the caret and a hardware keyboard work with the keypad', async ({
   await page.keyboard.type('310');
   await page.keyboard.press('Tab');
   await page.keyboard.type('260');
-  await expectFieldValues(app, { length: '12345', width: '310', height: '260' });
+  await app.expectFieldValues({ length: '12345', width: '310', height: '260' });
 });
 
 test('the keypad and the system keyboard never show together', async ({ app }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { constantFrom, sample } from 'fast-check';
 import lengthCases from '../test/cases/length-entry.json';
 import { test } from './support/app';
-import { expectFieldValues, openCartonCase, reopenLatestCarton } from './support/carton';
+import { openCartonCase, reopenLatestCarton } from './support/carton';
 
 test.beforeEach(({ app }) => app.openTool('carton'));
 
@@ -29,7 +29,7 @@ test('a likely meaning is one tap away', async ({ app }) => {
   await app.fillFields({ 'layers.0.ratePerKg': '1,250' });
   await expect(app.getError('layers.0.ratePerKg')).toHaveText('1250 or 1.25?');
   await app.pressAction('correct-1');
-  await expectFieldValues(app, { length: '9 1/2', 'layers.0.ratePerKg': '1.25' });
+  await app.expectFieldValues({ length: '9 1/2', 'layers.0.ratePerKg': '1.25' });
 });
 
 test('unfinished text shows its message only after blur', async ({ app }) => {
@@ -48,13 +48,13 @@ test('a whole size fills all three fields on paste, blur or Next, never in mid-t
 }) => {
   await app.getField('length').tap();
   await page.keyboard.insertText('9½ × 6¼ × 3⅜');
-  await expectFieldValues(app, { length: '9 1/2', width: '6 1/4', height: '3 3/8' });
+  await app.expectFieldValues({ length: '9 1/2', width: '6 1/4', height: '3 3/8' });
 
   await page.keyboard.type('410x310x255');
-  await expectFieldValues(app, { length: '410x310x255', height: '3 3/8' });
+  await app.expectFieldValues({ length: '410x310x255', height: '3 3/8' });
   await expect(app.getError('length')).toHaveCount(0);
   await page.keyboard.press('Tab');
-  await expectFieldValues(app, { length: '410', width: '310', height: '255' });
+  await app.expectFieldValues({ length: '410', width: '310', height: '255' });
 
   await app.getField('length').tap();
   await app.tapKeys(...'40', 'times', ...'30', 'times', ...'25', 'cm', 'next');
@@ -65,7 +65,7 @@ test('an invalid part of a size leaves the other fields alone', async ({ app }) 
   await app.fillFields({ length: '500 x 3o0 x 200' });
   await expect(app.getError('length')).toContainText('Width:');
   await app.getField('length').blur();
-  await expectFieldValues(app, { width: '300', height: '250' });
+  await app.expectFieldValues({ width: '300', height: '250' });
 });
 
 test('a 1 MB paste is refused with the limit', async ({ app }) => {

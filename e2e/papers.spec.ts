@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/app';
-import {
-  addPaperFromLayer,
-  adjustPaperRates,
-  expectFieldValues,
-  openCartonCase,
-  reopenLatestCarton,
-} from './support/carton';
+import { addPaperFromLayer, adjustPaperRates, openCartonCase, reopenLatestCarton } from './support/carton';
 
 test.beforeEach(async ({ app }) => {
   await openCartonCase(app, 'export-internal-5-ply');
@@ -30,7 +24,7 @@ test('a carton saved at 71.82 reopens at 76.59 after every paper rises by 3', as
 
   await app.pressAction('back');
   await app.pressAction('open-carton');
-  await expectFieldValues(app, { 'layers.0.ratePerKg': '45' });
+  await app.expectFieldValues({ 'layers.0.ratePerKg': '45' });
   await app.openRoute('/history');
   await expect(app.getById('row-record')).toContainText('$71.82');
 });
@@ -40,7 +34,7 @@ test('typing over a rate unlinks that layer only', async ({ app }) => {
   await expect(app.getById('select-layers.2.paper')).toContainText('Pick paper');
   await adjustPaperRates(app, '10', { direction: 'lower', mode: 'percentage' });
   await app.openTool('carton');
-  await expectFieldValues(app, { 'layers.1.ratePerKg': '29.7', 'layers.2.ratePerKg': '30' });
+  await app.expectFieldValues({ 'layers.1.ratePerKg': '29.7', 'layers.2.ratePerKg': '30' });
 });
 
 test('lowering a rate below zero is refused, naming the paper', async ({ app }) => {
@@ -78,7 +72,7 @@ test('a preset applies its ply, flutes and current paper rates in two taps', asy
   await app.getById('select-preset').tap();
   await app.getById('option-preset-Export BC').tap();
   await app.expectResults({ boardGsm: '786', unitPrice: '76.59' });
-  await expectFieldValues(app, { 'layers.0.gsm': '180' });
+  await app.expectFieldValues({ 'layers.0.gsm': '180' });
 
   await app.getById('select-preset').click();
   await app.pressAction('deletePreset');

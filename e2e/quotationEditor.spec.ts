@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { saveSampleRecords } from '../dev/sampleRecords';
 import { test } from './support/app';
-import { expectFieldValues } from './support/carton';
 import {
   addLine,
   createLines,
@@ -43,7 +42,7 @@ test('a double tap on Save creates one quotation, keeps the inputs mounted and s
   expect(await app.selectRows('SELECT number FROM quotations')).toEqual([{ number: 'Q-0001' }]);
   expect(await input.evaluate((element) => element.isConnected)).toBe(true);
   await page.reload();
-  await expectFieldValues(app, { clientName: 'Acme Foods', 'lines.0.unitPrice': '21.03' });
+  await app.expectFieldValues({ clientName: 'Acme Foods', 'lines.0.unitPrice': '21.03' });
 });
 
 test('a write that fails midway stores nothing and keeps the editor’s contents', async ({ app }) => {
@@ -54,7 +53,7 @@ test('a write that fails midway stores nothing and keeps the editor’s contents
   await app.pressAction('share');
   await expect(app.getError('save')).toBeVisible();
   expect(await app.selectRows('SELECT id FROM quotations')).toEqual([]);
-  await expectFieldValues(app, { clientName: 'Acme Foods', 'lines.0.quantity': '1000' });
+  await app.expectFieldValues({ clientName: 'Acme Foods', 'lines.0.quantity': '1000' });
 
   await app.executeSql('DROP TRIGGER fail_lines');
   await saveEditor(app);
@@ -78,14 +77,14 @@ test('removes a line, and restores it with Undo', async ({ app }) => {
   await openSampleQuotation(app);
   await app.getField('lines.1.quantity').tap();
   await app.pressAction('removeLine.0');
-  await expectFieldValues(app, {
+  await app.expectFieldValues({
     'lines.0.description': 'Pad',
     'lines.0.quantity': '2000',
     'lines.0.unitPrice': '0.4275',
   });
   await app.expectResults({ subtotal: '855.00', 'lines.0.lineTotal': '855.00' });
   await app.pressAction('undo');
-  await expectFieldValues(app, { 'lines.0.description': 'Carton', 'lines.1.quantity': '2000' });
+  await app.expectFieldValues({ 'lines.0.description': 'Carton', 'lines.1.quantity': '2000' });
   await app.expectResults({ subtotal: '21885.00' });
   await app.pressAction('removeLine.1');
   await app.expectResults({ subtotal: '21030.00' });
@@ -96,7 +95,7 @@ test('Undo restores both lines that a double tap removes, and keeps a later edit
   for (const action of ['removeLine.0', 'removeLine.0']) await app.pressAction(action);
   await expect(app.getById('snackbar')).toContainText('2 lines removed');
   await app.pressAction('undo');
-  await expectFieldValues(app, {
+  await app.expectFieldValues({
     'lines.0.quantity': '1000',
     'lines.1.quantity': '1001',
     'lines.2.quantity': '1002',
@@ -107,7 +106,7 @@ test('Undo restores both lines that a double tap removes, and keeps a later edit
   await app.pressAction('removeLine.0');
   await expect(app.getById('snackbar')).toContainText('Line 1 removed');
   await app.pressAction('undo');
-  await expectFieldValues(app, { 'lines.0.description': 'Edited', 'lines.1.quantity': '1002' });
+  await app.expectFieldValues({ 'lines.0.description': 'Edited', 'lines.1.quantity': '1002' });
 });
 
 test('stops at 200 lines, and Save leads to an invalid line on another page', async ({ app }) => {
@@ -149,7 +148,7 @@ test('Share keeps the status, and saving an edit returns to draft after confirma
 test('starts from the last terms, and asks before discarding changes', async ({ app, page }) => {
   await openSampleQuotation(app, { validityDays: '15', notes: 'For one client only' });
   await startQuotation(app);
-  await expectFieldValues(app, {
+  await app.expectFieldValues({
     validityDays: '15',
     taxPct: '17',
     paymentTerms: '30 days from invoice',
@@ -157,7 +156,7 @@ test('starts from the last terms, and asks before discarding changes', async ({ 
     notes: '',
   });
   for (const action of ['back', 'cancel']) await app.pressAction(action);
-  await expectFieldValues(app, { clientName: 'Acme Foods' });
+  await app.expectFieldValues({ clientName: 'Acme Foods' });
   for (const action of ['back', 'confirm']) await app.pressAction(action);
   await expect(page).toHaveURL(/\/quotes$/);
   await expect(app.getById('row-quotation')).toHaveCount(1);

@@ -13,6 +13,8 @@ import {
   startQuotation,
 } from './support/quotations';
 
+const BLANK_LETTERHEAD = { name: '', address: '', phone: '', taxNumbers: '', logoUrl: null, stampUrl: null };
+
 /** Replaces the page's content with `html`, prints it, and reads the text of each PDF page back. */
 async function printPdf(page, html) {
   await page.goto('about:blank');
@@ -86,14 +88,7 @@ for (const [locale, pageWidthPt] of [
 test('wherever the page breaks, the last page is not blank and the totals are not split', async ({
   page,
 }) => {
-  const letterhead = {
-    name: 'Sample Boxes',
-    address: '',
-    phone: '',
-    taxNumbers: '',
-    logoUrl: null,
-    stampUrl: null,
-  };
+  const letterhead = { ...BLANK_LETTERHEAD, name: 'Sample Boxes' };
   const pageCounts = new Set();
   for (let lineCount = 7; lineCount <= 32; lineCount++) {
     const { values } = createSampleQuotation('sample', { lines: createLines(lineCount) });
@@ -137,4 +132,18 @@ test('markup prints literally in every text field', async ({ app, page }) => {
   const printedText = (await printPdf(page, html)).pageTexts.join('').replaceAll(' ', '');
   for (const text of [...Object.values({ ...companyFields, ...quotationFields }), `Total ${markup}21,030.00`])
     expect(printedText).toContain(text.replaceAll(' ', ''));
+});
+
+test('prints ₹, Urdu, Hindi and a long address', async ({ page }) => {
+  const address = Array.from({ length: 40 }, (_value, index) => `Sector${index}`).join(' ');
+  const { values } = createSampleQuotation('sample', { clientName: 'کمال', notes: 'कमल' });
+  const { html } = createQuotationDocument(
+    { ...values, number: 'Q-0001', currency: '₹' },
+    { letterhead: { ...BLANK_LETTERHEAD, address }, numberFormat: '12,34,567.89', pageSize: 'A4' },
+  );
+  const [pageText] = (await printPdf(page, html)).pageTexts;
+  expect(pageText).toContain(address);
+  expect(pageText).toMatch(/Total ₹ ?\d/);
+  // A PDF holds shaped glyphs in visual order, so each letter is looked up on its own.
+  for (const letter of 'کمالकमल') expect(pageText.normalize('NFKC')).toContain(letter);
 });

@@ -4,10 +4,9 @@ import { saveCalculation } from '../src/store/database/calculationRepository';
 import { saveQuotation } from '../src/store/database/quotationRepository';
 import { getCase } from '../test/cases';
 import { test } from './support/app';
-import { expectFieldValues, reopenLatestCarton } from './support/carton';
+import { reopenLatestCarton } from './support/carton';
 import { saveEditor, shareDocument } from './support/quotations';
 import { seedDatabase } from './support/seed';
-import { openCase } from './support/tools';
 
 function seedCartonAndDraft(app, currency = '$') {
   return seedDatabase(app, async (database) => {
@@ -42,7 +41,7 @@ for (const [caseId, expectedTotal] of [
   ['plant-costing-random-0-3', '40.39'],
 ]) {
   test(`${getCase(caseId).tool} saves its calculation and quotes the price on screen`, async ({ app }) => {
-    await openCase(app, getCase(caseId));
+    await app.openCase(getCase(caseId));
     await app.pressAction('addToQuote');
     await expect(app.getField('lines.0.description')).not.toBeEmpty();
     await app.expectResults({ grandTotal: expectedTotal });
@@ -55,7 +54,7 @@ test('adds to a chosen draft once, keeping its client', async ({ app, page }) =>
   await reopenLatestCarton(app);
   await app.pressAction('addToQuote');
   await app.getById('row-quotation').click();
-  await expectFieldValues(app, { clientName: 'Sample client', 'lines.2.unitPrice': '21.03' });
+  await app.expectFieldValues({ clientName: 'Sample client', 'lines.2.unitPrice': '21.03' });
   await saveEditor(app);
   await page.reload();
   await app.expectResults({ total: '42915.00' });
@@ -67,7 +66,7 @@ test('editing or deleting a calculation leaves its line unchanged', async ({ app
   );
   await reopenLatestCarton(app);
   await app.pressAction('addToQuote');
-  await expectFieldValues(app, { clientName: 'Acme Foods' });
+  await app.expectFieldValues({ clientName: 'Acme Foods' });
   await saveEditor(app);
   const quotationUrl = page.url();
   const expectedLines = await app.selectRows('SELECT * FROM quote_lines');
@@ -91,7 +90,7 @@ test('the editor finds a saved calculation and copies its line and customer', as
   await expect(page.getByText('No matching calculations')).toBeVisible();
   await app.fillFields({ search: '400x300' });
   await app.getById('row-calculation').click();
-  await expectFieldValues(app, { clientName: 'Acme Foods', 'lines.0.description': /400 × 300 × 250 mm/ });
+  await app.expectFieldValues({ clientName: 'Acme Foods', 'lines.0.description': /400 × 300 × 250 mm/ });
   await app.expectResults({ total: '21030.00' });
 });
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import axe from 'axe-core';
 import kebabCase from 'lodash/kebabCase';
 import { test } from './support/app';
-import { SCREEN_TOURS } from './support/screenStates';
+import { SCREEN_SCENARIOS } from './support/screenScenarios';
 
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -36,16 +36,16 @@ function listOverflowingText(page) {
     );
 }
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
+for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
   for (const colorScheme of ['light', 'dark']) {
     for (const viewport of VIEWPORTS) {
-      test(`${tourName} screens, ${colorScheme}, ${viewport.width} wide: no serious axe violation and no overflow`, async ({
+      test(`${scenarioName} screens, ${colorScheme}, ${viewport.width} wide: no serious axe violation and no overflow`, async ({
         app,
         page,
       }) => {
         await page.setViewportSize(viewport);
         await page.emulateMedia({ colorScheme });
-        await runTour(app, async (stateName) => {
+        await runScenario(app, async (stateName) => {
           await expect(page.getByRole('progressbar')).toHaveCount(0);
           // A Modal takes its dialog role when its fade ends.
           await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
@@ -53,7 +53,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
           expect.soft(await listOverflowingText(page), stateName).toEqual([]);
           if (!SCREENSHOT_DIRECTORY) return;
           await page.screenshot({
-            path: `${SCREENSHOT_DIRECTORY}/${viewport.width}-${colorScheme}-${tourName}-${kebabCase(stateName)}.png`,
+            path: `${SCREENSHOT_DIRECTORY}/${viewport.width}-${colorScheme}-${scenarioName}-${kebabCase(stateName)}.png`,
           });
         });
       });

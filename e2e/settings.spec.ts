@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/app';
-import { expectFieldValues, openCartonCase, reopenLatestCarton } from './support/carton';
+import { openCartonCase, reopenLatestCarton } from './support/carton';
 
 test('acceptance check 4: a B factor of 1.40 makes the board 468 GSM', async ({ app }) => {
   await app.openTool('carton');
@@ -24,7 +24,7 @@ test('a flute factor past its limit is refused, and the defaults can be restored
   await app.fillFields({ 'fluteFactors.A': '3.5' });
   await expect(app.getError('fluteFactors.A')).toHaveText('Must be at most 3');
   await app.pressAction('restoreDefaults');
-  await expectFieldValues(app, { 'fluteFactors.A': '1.50' });
+  await app.expectFieldValues({ 'fluteFactors.A': '1.50' });
 });
 
 test('the default unit, currency, wastage and margin reach a new carton', async ({ app }) => {
@@ -35,7 +35,7 @@ test('the default unit, currency, wastage and margin reach a new carton', async 
   await app.pressAction('confirm');
   await expect(app.getById('snackbar')).toContainText('saved');
   await app.openTool('carton');
-  await expectFieldValues(app, { length: '16', joint: '1 3/8', wastagePct: '7.5', marginPct: '20' });
+  await app.expectFieldValues({ length: '16', joint: '1 3/8', wastagePct: '7.5', marginPct: '20' });
   await expect(app.getField('conversionCostPerKg')).toHaveAccessibleName(/₹\/kg/);
 });
 
@@ -46,7 +46,7 @@ test('changing the number format changes no stored value', async ({ app }) => {
   await app.openRoute('/settings');
   await app.chooseOption('numberFormat', '1.234.567,89');
   await reopenLatestCarton(app);
-  await expectFieldValues(app, { length: '400,000', quantity: '10000', 'layers.0.ratePerKg': '40,000' });
+  await app.expectFieldValues({ length: '400,000', quantity: '10000', 'layers.0.ratePerKg': '40,000' });
   await expect(app.getResult('total')).toHaveText('$210.300,00');
   await app.getField('length').tap();
   await expect(app.getById('key-decimal')).toHaveText(',');

@@ -2,8 +2,6 @@ import { expect } from '@playwright/test';
 import uniqBy from 'lodash/uniqBy';
 import { getCase, otherCalculatorCases } from '../test/cases';
 import { test } from './support/app';
-import { expectFieldValues } from './support/carton';
-import { openCase } from './support/tools';
 
 /** Reads every field, chosen option and result of the visible screen, and the first five rows of a deckle list. */
 function readScreen(app) {
@@ -25,7 +23,7 @@ async function reopenOnlyRecord(app) {
 
 for (const testCase of otherCalculatorCases) {
   test(`case ${testCase.id} matches on screen`, async ({ app }) => {
-    await openCase(app, testCase);
+    await app.openCase(testCase);
     await app.expectResults(testCase.expected);
   });
 }
@@ -33,14 +31,14 @@ for (const testCase of otherCalculatorCases) {
 const inchCases = otherCalculatorCases.filter(({ options }) => options.unit === 'in');
 for (const testCase of uniqBy(inchCases, ({ tool, options }) => tool + options.mode)) {
   test(`${testCase.id} reopens from History after a restart, unchanged`, async ({ app }) => {
-    await openCase(app, testCase);
+    await app.openCase(testCase);
     await app.expectResults(testCase.expected);
     await app.saveCalculation();
     const savedScreen = await readScreen(app);
     expect(uniqBy(savedScreen, 0)).toEqual(savedScreen);
 
     await reopenOnlyRecord(app);
-    await expectFieldValues(app, testCase.fields);
+    await app.expectFieldValues(testCase.fields);
     await expect.poll(() => readScreen(app)).toEqual(savedScreen);
   });
 }
@@ -71,7 +69,7 @@ test('acceptance check 5: a 2.5 g sample of 100 × 100 mm is 250 GSM', async ({ 
 test('acceptance check 6: 500 kg of 120 GSM gives 5208 sheets of 1000 × 800 mm', async ({ app }) => {
   await app.openTool('reel-to-sheets');
   await app.fillFields({ reelWeight: '500', gsm: '120', width: '1', length: '1000x800' });
-  await expectFieldValues(app, { length: '1000', width: '800' });
+  await app.expectFieldValues({ length: '1000', width: '800' });
   await app.expectResults({ sheetCount: '5208' });
 });
 
@@ -92,7 +90,7 @@ for (const fields of [
 
 for (const caseId of ['reel-to-sheets-random-0-6', 'two-ply-roll-random-0-2']) {
   test(`${caseId} shows the residual's error when the reel weight is edited last`, async ({ app }) => {
-    await openCase(app, getCase(caseId));
+    await app.openCase(getCase(caseId));
     await app.fillFields({ reelWeight: '1' });
     await expect(app.getError('residualWeight')).toHaveText('Residual must be less than the reel weight');
     await app.expectResults({ netWeight: '—' });
@@ -101,14 +99,14 @@ for (const caseId of ['reel-to-sheets-random-0-6', 'two-ply-roll-random-0-2']) {
 
 test("a roll mode neither validates nor loses the other mode's field", async ({ app }) => {
   const testCase = getCase('two-ply-roll-random-0-2');
-  await openCase(app, testCase);
+  await app.openCase(testCase);
   await app.enterCase({ options: { mode: 'gsm' }, fields: { rollLength: '1..5' } });
   await app.expectResults({ pricePerRoll: '—' });
   await app.chooseOption('mode', 'reelWeight');
   await app.expectResults(testCase.expected);
   await app.saveCalculation();
   await app.chooseOption('mode', 'gsm');
-  await expectFieldValues(app, { rollLength: '1..5' });
+  await app.expectFieldValues({ rollLength: '1..5' });
 });
 
 for (const [tool, expected, prompt, firstRate] of [

@@ -1,22 +1,14 @@
 import cloneDeep from 'lodash/cloneDeep';
 import get from 'lodash/get';
+import mapValues from 'lodash/mapValues';
 import set from 'lodash/set';
-import { DEFAULT_FLUTE_FACTORS } from '../src/store/domain/flute';
+import { SAMPLE_SETTINGS } from '../dev/sampleRecords';
+import { collectFieldErrors } from '../src/store/domain/input/fieldSchemas';
 import { CANONICAL_FORMAT } from '../src/store/domain/numberFormat';
-
-export const TEST_SETTINGS = {
-  defaultUnit: 'mm',
-  currency: '₹',
-  numberFormat: CANONICAL_FORMAT,
-  defaultWastagePct: '5',
-  defaultMarginPct: '15',
-  fluteFactors: DEFAULT_FLUTE_FACTORS,
-  theme: 'system',
-};
 
 /** Builds the form values that entering a case's `options` and `fields` over the defaults produces. */
 export function createCaseValues(calculator, { options = {}, fields = {} }) {
-  const values = cloneDeep(calculator.createDefaultValues(TEST_SETTINGS));
+  const values = cloneDeep(calculator.createDefaultValues(SAMPLE_SETTINGS));
   Object.entries(options).forEach(([name, value]) => set(values, name, value));
   for (const [name, text] of Object.entries(fields)) {
     const path = name === 'thicknessAllowance' ? `thicknessAllowances.ply${values.ply}` : name;
@@ -35,4 +27,9 @@ export function evaluateValues(calculator, values) {
 /** Removes the unit, currency symbol and digit grouping from a result in the canonical format. */
 export function extractNumberText(resultText) {
   return resultText.replace(/[^\d.×+/≈— -]/g, '').trim();
+}
+
+export function listErrorMessages(calculator, values, numberFormat = CANONICAL_FORMAT) {
+  const { error } = calculator.createSchema(numberFormat).safeParse(values);
+  return mapValues(collectFieldErrors(error?.issues ?? []), 'message');
 }

@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { extractNumberText } from '../../test/calculatorCases';
 
+const LIST_ADD_ACTIONS = { reelWidths: 'addReelWidth', orderWidths: 'addOrderWidth' };
+
 /** Drives the preview through its test ids, as a user would. */
 export class App {
   constructor(readonly page) {}
@@ -59,7 +61,21 @@ export class App {
   async enterCase({ options, fields }) {
     await this.expandSections();
     for (const [name, value] of Object.entries(options)) await this.chooseOption(name, value);
-    await this.fillFields(fields);
+    for (const [name, text] of Object.entries(fields)) {
+      const addAction = LIST_ADD_ACTIONS[name.split('.')[0]];
+      if (addAction && (await this.getField(name).count()) === 0) await this.pressAction(addAction);
+      await this.getField(name).fill(text);
+    }
+  }
+
+  async openCase(testCase) {
+    await this.openTool(testCase.tool);
+    await this.enterCase(testCase);
+  }
+
+  async expectFieldValues(expectedValues) {
+    for (const [name, text] of Object.entries(expectedValues))
+      await expect(this.getField(name)).toHaveValue(text);
   }
 
   /** Compares results without their unit, currency symbol and digit grouping. */

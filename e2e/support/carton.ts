@@ -2,8 +2,7 @@ import { expect } from '@playwright/test';
 import { getCase } from '../../test/cases';
 
 export async function openCartonCase(app, caseId) {
-  await app.openTool('carton');
-  await app.enterCase(getCase(caseId));
+  await app.openCase(getCase(caseId));
 }
 
 export async function reopenLatestCarton(app) {
@@ -27,9 +26,4 @@ export async function adjustPaperRates(app, amount, options = {}) {
   await app.enterCase({ options, fields: { amount } });
   await app.pressAction('confirm');
   await expect(app.getById('snackbar')).toContainText('changed');
-}
-
-export async function expectFieldValues(app, expectedValues) {
-  for (const [name, text] of Object.entries(expectedValues))
-    await expect(app.getField(name)).toHaveValue(text);
 }

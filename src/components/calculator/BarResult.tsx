@@ -5,10 +5,10 @@ import { describeMissingRates, type MissingRate } from '../../store/domain/missi
 import { useLiveFormContext, useLiveFormState } from '../form/Form';
 import { useIsKeypadTarget } from '../form/keypadStore';
 import { Pressable } from '../ui/Pressable';
+import { ResultText, type ResultProps } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../ui/tokens';
-import { ResultText, type ResultProps } from './ResultText';
 
 interface BarResultProps extends ResultProps, PropsWithChildren {
   /** Follows the value: "/ box". */

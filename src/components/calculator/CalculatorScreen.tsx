@@ -4,9 +4,7 @@ import type { CommonValues } from '../../store/domain/calculators/calculator';
 import { openCalculator } from '../../store/domain/calculators/openCalculator';
 import { useCalculatorSources } from '../../store/queries/calculationQueries';
 import { useSettings } from '../../store/queries/settingsQueries';
-import { Screen } from '../ui/Screen';
-import { QueryFallback } from '../ui/StateMessage';
-import { UnavailableRecord } from '../ui/UnavailableRecord';
+import { RecordFallbackScreen } from '../ui/RecordFallbackScreen';
 import { CalculatorForm, type CalculatorScreenProps } from './CalculatorForm';
 
 /** The screen of one tool. It opens the record in the route's `id` parameter, the draft, or the defaults. */
@@ -26,12 +24,11 @@ export function CalculatorScreen<TValues extends CommonValues>(
   if (sources && initialState)
     return <CalculatorForm key={id} {...props} initialState={initialState} papers={sources.papers} />;
   return (
-    <Screen title={title}>
-      {query.data ? (
-        <UnavailableRecord reason={query.data === 'missing' ? 'missing' : 'unreadable'} />
-      ) : (
-        <QueryFallback query={query} subject="this calculator" />
-      )}
-    </Screen>
+    <RecordFallbackScreen
+      title={title}
+      subject="this calculator"
+      query={query}
+      reason={typeof query.data === 'object' ? 'unreadable' : query.data}
+    />
   );
 }

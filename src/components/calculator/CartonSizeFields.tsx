@@ -4,7 +4,7 @@ import { LengthField } from '../form/LengthField';
 import { OptionField } from '../form/OptionField';
 import { CardHeader } from '../ui/Card';
 
-export const CARTON_DIMENSION_NAMES = ['length', 'width', 'height'] as const;
+const CARTON_DIMENSION_NAMES = ['length', 'width', 'height'] as const;
 
 const BASIS_OPTIONS = [
   { value: 'internal', label: 'Internal' },

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { Decimal } from '../../store/domain/decimal';
 import { formatTapeInches, type Unit } from '../../store/domain/length';
 import { useFieldValue } from '../form/Form';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
-import { ResultRow } from './ResultRow';
 
 /** A length in the unit of the switch. Inches also show their tape-measure fraction. */
 export function LengthResultRow({

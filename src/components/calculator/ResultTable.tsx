@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ResultText, type ResultProps } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
-import { ResultText, type ResultProps } from './ResultText';
 
 interface ResultTableProps {
   /** With the row index and the column name, forms the test ids `result-<name>.<index>.<column>`. */

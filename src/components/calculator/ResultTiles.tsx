@@ -1,9 +1,9 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../ui/Card';
+import { ResultText, type ResultProps } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
-import { ResultText, type ResultProps } from './ResultText';
 
 /** What half of a 320-point screen holds at the default text size. */
 const HALF_WIDTH_CHARACTER_COUNT = 13;

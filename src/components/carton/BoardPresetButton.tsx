@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { describeBoard } from '../../store/domain/board';
+import { describeBoard, getActiveLayers, type BoardValues } from '../../store/domain/board';
 import { applyBoardPreset, type BoardPreset } from '../../store/domain/boardPreset';
 import type { CartonValues } from '../../store/domain/calculators/carton/cartonSchema';
 import { useBoardPresets, useDeleteBoardPreset } from '../../store/queries/boardPresetQueries';
@@ -26,6 +26,11 @@ const EMPTY_STATE = {
   title: 'No presets yet',
   message: 'Save a board you use often, with its ply, flutes and papers.',
 };
+
+function describeBoardValues(board: BoardValues): string {
+  const layers = getActiveLayers(board);
+  return `${describeBoard(layers)} · ${layers.map((layer) => layer.gsm).join('/')} GSM`;
+}
 
 function BoardPresetPicker({ onClose }: { onClose: () => void }): ReactNode {
   const { localizeText } = useFormatter();
@@ -74,9 +79,7 @@ function BoardPresetPicker({ onClose }: { onClose: () => void }): ReactNode {
             <View style={styles.row}>
               <ListRow
                 title={preset.name}
-                detail={localizeText(
-                  `${describeBoard(preset.layers)} · ${preset.layers.map((layer) => layer.gsm).join('/')} GSM`,
-                )}
+                detail={localizeText(describeBoardValues(applyBoardPreset(getValues(), preset, papers)))}
                 testID={`option-preset-${preset.name}`}
                 style={styles.preset}
                 onPress={() => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { getCase } from '../../../test/cases';
-import { renderApp } from '../../../test/renderApp';
+import { listRenderedInputs, renderApp } from '../../../test/renderApp';
 
 async function renderReferenceCarton() {
   const app = await renderApp('/calculators/carton');
@@ -33,17 +33,12 @@ test('a key press re-renders no other input', async () => {
   fireEvent.press(screen.getByTestId('option-basis-internal'));
   screen.getAllByTestId(/^section-/).forEach((header) => fireEvent.press(header));
 
-  // A render gives the host element a new props object.
-  const listInputProps = () => screen.getAllByTestId(/^field-/).map((input) => input.props);
-  const testIds = listInputProps().map((props) => props.testID);
+  const testIds = screen.getAllByTestId(/^field-/).map((input) => input.props.testID);
   expect(testIds).toHaveLength(36);
   for (const testId of testIds) {
-    const previousProps = listInputProps();
-    fireEvent.changeText(screen.getByTestId(testId), testId === 'field-reelWidth' ? '2000' : '21');
-    const renderedTestIds = listInputProps()
-      .filter((props) => !previousProps.includes(props))
-      .map((props) => props.testID);
-    expect(renderedTestIds).toEqual([testId]);
+    const editField = () =>
+      fireEvent.changeText(screen.getByTestId(testId), testId === 'field-reelWidth' ? '2000' : '21');
+    expect(listRenderedInputs(editField)).toEqual([testId]);
   }
 });
 

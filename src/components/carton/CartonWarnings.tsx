@@ -7,13 +7,12 @@ import {
   detectLikelyUnit,
   HIGH_WASTAGE_PCT,
   listZeroRateLayers,
+  reinterpretSize,
   type SwapSaving,
-  type UnitSuspicion,
+  type UnitMismatch,
 } from '../../store/domain/calculators/carton/cartonWarnings';
 import { describeCartonSize } from '../../store/domain/cartonSize';
 import type { Decimal } from '../../store/domain/decimal';
-import { getRequiredSuffix } from '../../store/domain/input/parseLength';
-import { CARTON_DIMENSION_NAMES } from '../calculator/CartonSizeFields';
 import { useCalculatorInput, useCalculatorResult } from '../calculator/useCalculatorResult';
 import { useIsKeypadTarget } from '../form/keypadStore';
 import { Button } from '../ui/Button';
@@ -21,32 +20,22 @@ import { Notice } from '../ui/Notice';
 import { showSnackbar } from '../ui/Snackbar';
 import { useFormatter } from '../ui/formatterContext';
 
-const SUSPICION_TEXTS = { mixed: 'mixes units', small: 'is a very small box', large: 'is a very large box' };
+const MISMATCH_TEXTS = { mixed: 'mixes units', small: 'is a very small box', large: 'is a very large box' };
 
-function UnitWarning({ input, reason, likelyUnit }: UnitSuspicion & { input: CartonInput }): ReactNode {
+function UnitWarning({ input, reason, likelyUnit }: UnitMismatch & { input: CartonInput }): ReactNode {
   const { localizeText } = useFormatter();
-  const { setValue } = useFormContext<CartonValues>();
-
-  function reinterpretSize(): void {
-    const unit = likelyUnit === 'in' ? 'in' : 'mm';
-    for (const name of CARTON_DIMENSION_NAMES) {
-      const { numberText } = input[name];
-      setValue(name, { text: numberText + getRequiredSuffix(numberText, likelyUnit, unit), unit });
-    }
-    setValue('unit', unit);
-  }
-
+  const { setValues } = useFormContext<CartonValues>();
   return (
     <Notice
       tone="warning"
       testID="warning-unit"
-      message={`${localizeText(describeCartonSize(input))} ${SUSPICION_TEXTS[reason]}`}
+      message={`${localizeText(describeCartonSize(input))} ${MISMATCH_TEXTS[reason]}`}
     >
       <Button
         label={`Read as ${likelyUnit === 'in' ? 'inches' : likelyUnit}`}
         variant="plain"
         testID="action-reinterpretUnit"
-        onPress={reinterpretSize}
+        onPress={() => setValues(reinterpretSize(input, likelyUnit))}
       />
     </Notice>
   );
@@ -93,8 +82,8 @@ export function SizeWarnings(): ReactNode {
   const isTypingLength = useIsKeypadTarget('length');
   if (!evaluation) return null;
   const { input, result } = evaluation;
-  const suspicion = detectLikelyUnit(input);
-  if (suspicion) return <UnitWarning input={input} {...suspicion} />;
+  const mismatch = detectLikelyUnit(input);
+  if (mismatch) return <UnitWarning input={input} {...mismatch} />;
   const saving = isTypingLength ? null : calculateSwapSaving(input, result);
   return saving && <SwapWarning saving={saving} unitPrice={result.price?.unitPrice} />;
 }

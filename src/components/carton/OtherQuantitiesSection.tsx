@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { cartonCalculator } from '../../store/domain/calculators/carton/carton';
-import { ResultText } from '../calculator/ResultText';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { CollapsibleSection } from '../form/CollapsibleSection';
 import { DecimalField } from '../form/DecimalField';
 import { FieldRow } from '../form/FieldRow';
 import { useFieldValue } from '../form/Form';
+import { ResultText } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 

@@ -6,10 +6,10 @@ import type { CartonInput } from '../../store/domain/calculators/carton/cartonSc
 import { describeCount, type Formatter } from '../../store/domain/format';
 import { describeSize, formatTapeInches } from '../../store/domain/length';
 import { LengthResultRow } from '../calculator/LengthResultRow';
-import { ResultText } from '../calculator/ResultText';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { useFieldValue } from '../form/Form';
 import { Card, CardHeader } from '../ui/Card';
+import { ResultText } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 import { spacing } from '../ui/tokens';

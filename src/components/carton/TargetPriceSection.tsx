@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { cartonCalculator } from '../../store/domain/calculators/carton/carton';
-import { ResultRow } from '../calculator/ResultRow';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { CollapsibleSection } from '../form/CollapsibleSection';
 import { MoneyField } from '../form/DecimalField';
+import { FieldRow } from '../form/FieldRow';
 import { useFieldValue } from '../form/Form';
 import { Notice } from '../ui/Notice';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
+import { spacing } from '../ui/tokens';
 
 function TargetOutcome(): ReactNode {
   const { formatAmount, formatPercentage, formatPrice } = useFormatter();
@@ -14,7 +17,7 @@ function TargetOutcome(): ReactNode {
   const target = price?.target;
   const isLoss = target?.orderProfit.lt(0) ?? false;
   return (
-    <>
+    <View style={styles.outcome}>
       <ResultRow
         label="Margin (on cost)"
         name="targetMarginPct"
@@ -32,7 +35,7 @@ function TargetOutcome(): ReactNode {
           message={`A loss: this box costs you ${formatPrice(price.unitCost, price.unitPrice)}`}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -44,8 +47,13 @@ export function TargetPriceSection(): ReactNode {
     : "Your margin at the customer's figure";
   return (
     <CollapsibleSection name="target" title="Target price" summary={summary} fieldNames={['targetPrice']}>
-      <MoneyField name="targetPrice" label="Customer's price" per="box" />
-      <TargetOutcome />
+      {/* One row, so that the outcome stays above the keypad with its field. */}
+      <FieldRow>
+        <MoneyField name="targetPrice" label="Customer's price" per="box" />
+        <TargetOutcome />
+      </FieldRow>
     </CollapsibleSection>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { width: '100%', gap: spacing.sm } });

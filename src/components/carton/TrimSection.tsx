@@ -7,7 +7,6 @@ import { convertEntryForDisplay } from '../../store/domain/input/fieldText';
 import { splitLengthText } from '../../store/domain/input/parseLength';
 import type { Unit } from '../../store/domain/length';
 import { LengthResultRow } from '../calculator/LengthResultRow';
-import { ResultRow } from '../calculator/ResultRow';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { CollapsibleSection } from '../form/CollapsibleSection';
 import { FieldRow } from '../form/FieldRow';
@@ -15,6 +14,7 @@ import { useFieldValue } from '../form/Form';
 import { LengthField } from '../form/LengthField';
 import { OptionField, UNIT_OPTIONS } from '../form/OptionField';
 import { Divider } from '../ui/Card';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
 
 const FIELD_NAMES = ['lengthTrim', 'widthTrim', 'reelWidth'] as const;
@@ -54,7 +54,7 @@ const TrimFields = memo(function TrimFields(): ReactNode {
           minWidth={110}
         />
         <View style={styles.reelUnit}>
-          <OptionField name={reelUnitName} label="Reel width unit" options={UNIT_OPTIONS} />
+          <OptionField name={reelUnitName} label="Reel width unit" options={UNIT_OPTIONS} isFullWidth />
         </View>
       </FieldRow>
     </>

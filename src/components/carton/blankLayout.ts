@@ -35,7 +35,7 @@ export interface BlankLayout {
 
 export const DIAGRAM_HEIGHT = 156;
 export const LABEL_FONT_SIZE = 12;
-export const LABEL_HEIGHT = 16;
+const LABEL_HEIGHT = 16;
 
 const MARGIN = 2;
 const LABEL_GAP = 6;

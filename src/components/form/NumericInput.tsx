@@ -8,6 +8,7 @@ import { MAX_NUMERIC_TEXT_LENGTH } from '../../store/domain/limits';
 import { useFormatter } from '../ui/formatterContext';
 import { FieldInput, type FieldProps } from './FieldInput';
 import { useLiveFormContext } from './Form';
+import { restoreFractionGaps } from './fractionGap';
 import type { KeypadCommand, KeypadMode } from './keypadStore';
 import { useCaret } from './useCaret';
 import { useKeypadTarget } from './useKeypadTarget';
@@ -63,10 +64,10 @@ export function NumericInput({
 
   function acceptInputText(inputText: string): void {
     // One character past the limit is enough for the limit's message; a huge paste is not rendered.
-    const nextText = inputText.slice(0, MAX_NUMERIC_TEXT_LENGTH + 1);
+    const nextText = restoreFractionGaps(inputText.slice(0, MAX_NUMERIC_TEXT_LENGTH + 1));
     caret.acceptText(nextText);
     onChangeText(nextText);
-    if (!isPaste(textProps.value, nextText)) return;
+    if (!isPaste(text, nextText)) return;
     setPastedText(nextText);
     props.onCommit?.();
   }

@@ -4,6 +4,7 @@ import { MAX_MULTILINE_TEXT_LENGTH } from '../../store/domain/limits';
 import { FieldInput, type FieldProps } from './FieldInput';
 import { useFieldValue } from './Form';
 import { useFieldStyles } from './fieldStyles';
+import { restoreFractionGaps, widenFractionGaps } from './fractionGap';
 
 type TextFieldProps = FieldProps & Pick<TextInputProps, 'multiline' | 'inputMode' | 'autoCapitalize'>;
 
@@ -18,7 +19,8 @@ export const TextField = memo(function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useFieldStyles();
-  const [value, setValue] = useFieldValue<string>(props.name);
+  const [text, setText] = useFieldValue<string>(props.name);
+  const { value, style } = widenFractionGaps(text);
   return (
     <FieldInput
       minWidth={120}
@@ -28,8 +30,8 @@ export const TextField = memo(function TextField({
         multiline,
         inputMode,
         autoCapitalize,
-        style: [styles.textInput, multiline && styles.multilineInput],
-        onChangeText: (text) => setValue(text.slice(0, MAX_RETAINED_LENGTH)),
+        style: [styles.textInput, style, multiline && styles.multilineInput],
+        onChangeText: (inputText) => setText(restoreFractionGaps(inputText.slice(0, MAX_RETAINED_LENGTH))),
       }}
     />
   );

@@ -1,9 +1,10 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
-import { Platform, useWindowDimensions, type TextInputProps, type TextStyle } from 'react-native';
+import { useWindowDimensions, type TextInputProps } from 'react-native';
 import { typeScale } from '../ui/tokens';
 import { INPUT_PADDING } from './fieldStyles';
+import { widenFractionGaps } from './fractionGap';
 
 const DIGIT_WIDTH_EM = 0.6;
 const CHARACTER_WIDTHS_EM: Record<string, number> = {
@@ -16,10 +17,6 @@ const CHARACTER_WIDTHS_EM: Record<string, number> = {
 };
 const MIN_FONT_SIZE = 11;
 
-/** The font's space is so narrow that "9 1/2" would read as "91/2". Native inputs lack `wordSpacing`, so they show an en space. */
-const WIDE_SPACE = Platform.select({ native: '\u2002', default: ' ' });
-const wideSpaceStyle = { wordSpacing: '0.25em' } as TextStyle;
-
 /** Shows `text` with a legible fraction gap, in a smaller size if it would otherwise be clipped. */
 export function useNumericTextProps(text: string): TextInputProps & { value: string } {
   const { fontScale } = useWindowDimensions();
@@ -27,12 +24,10 @@ export function useNumericTextProps(text: string): TextInputProps & { value: str
   const textWidthEm = sumBy([...text], (character) => CHARACTER_WIDTHS_EM[character] ?? DIGIT_WIDTH_EM);
   const fittingSize = Math.floor((inputWidth - INPUT_PADDING) / (textWidthEm * fontScale));
   const fullSize = typeScale.heading.fontSize;
+  const { value, style } = widenFractionGaps(text);
   return {
-    value: text.replace(/ /g, WIDE_SPACE),
-    style: [
-      wideSpaceStyle,
-      inputWidth > INPUT_PADDING && { fontSize: clamp(fittingSize, MIN_FONT_SIZE, fullSize) },
-    ],
+    value,
+    style: [style, inputWidth > INPUT_PADDING && { fontSize: clamp(fittingSize, MIN_FONT_SIZE, fullSize) }],
     onLayout: (event) => setInputWidth(event.nativeEvent.layout.width),
   };
 }

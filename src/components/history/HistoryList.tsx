@@ -6,7 +6,8 @@ import { FlatList, View } from 'react-native';
 import type { HistoryFilter, HistoryListItem } from '../../store/domain/history';
 import { useHistory } from '../../store/queries/historyQueries';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { loadNextPage, PageFailureNotice } from '../ui/PagedQueryList';
+import { VIRTUALIZED_LIST_PROPS } from '../ui/QueryList';
 import { QueryFallback, StateMessage } from '../ui/StateMessage';
 import { createStylesHook } from '../ui/theme';
 import { centeredColumn, radius, spacing } from '../ui/tokens';
@@ -50,18 +51,9 @@ export const HistoryList = memo(function HistoryList({
   }
   return (
     <>
-      {query.isError && (
-        <View style={styles.column}>
-          <Notice tone="error" message="Could not load all of your records">
-            <Button
-              label="Retry"
-              variant="plain"
-              testID="action-retry"
-              onPress={() => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
-            />
-          </Notice>
-        </View>
-      )}
+      <View style={styles.column}>
+        <PageFailureNotice query={query} subject="your records" />
+      </View>
       <FlatList
         ref={listRef}
         testID="list-records"
@@ -84,12 +76,8 @@ export const HistoryList = memo(function HistoryList({
           </View>
         )}
         contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
-        onEndReachedThreshold={2}
-        // Cancelling a refetch would append the next page to stale ones.
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        {...VIRTUALIZED_LIST_PROPS}
+        onEndReached={() => loadNextPage(query)}
       />
     </>
   );

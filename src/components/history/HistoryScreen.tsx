@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteCalculation } from '../../store/queries/calculationQueries';
 import { useDeleteQuotation } from '../../store/queries/quotationQueries';
+import { SearchField } from '../form/SearchField';
 import { DeleteDialog } from '../ui/DeleteDialog';
 import { Screen } from '../ui/Screen';
 import { centeredColumn, spacing } from '../ui/tokens';
 import { FilterBar } from './FilterBar';
 import { HistoryList } from './HistoryList';
 import type { DeleteRequest } from './RecordRow';
-import { SearchField } from './SearchField';
 import { useHistoryFilter } from './useHistoryFilter';
 
 const DELETE_MESSAGES = {

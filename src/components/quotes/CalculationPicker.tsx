@@ -2,14 +2,14 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import type { CalculationListItem } from '../../store/domain/calculation';
 import { usePricedCalculations } from '../../store/queries/calculationQueries';
-import { SearchField } from '../history/SearchField';
-import { useHistoryFilter } from '../history/useHistoryFilter';
+import { SearchField } from '../form/SearchField';
+import { useSearchText } from '../form/useSearchText';
 import { CalculationRow } from '../tools/CalculationRow';
 import { TOOL_CATALOG } from '../tools/toolCatalog';
 import { Dialog } from '../ui/Dialog';
+import { PagedQueryList } from '../ui/PagedQueryList';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
-import { PagedQueryList } from './PagedQueryList';
 
 interface CalculationPickerProps {
   onPick: (calculation: CalculationListItem) => void;
@@ -19,8 +19,8 @@ interface CalculationPickerProps {
 /** Offers the saved calculations that have a price in the surrounding formatter's currency. */
 export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): ReactNode {
   const { currency } = useFormatter();
-  const { filter, typedText, changeTypedText } = useHistoryFilter();
-  const query = usePricedCalculations(currency, filter.searchText);
+  const { searchText, typedText, changeTypedText } = useSearchText();
+  const query = usePricedCalculations(currency, searchText);
   return (
     <Dialog title="Add a saved calculation" hasList onClose={onClose}>
       <SearchField
@@ -37,7 +37,7 @@ export function CalculationPicker({ onPick, onClose }: CalculationPickerProps): 
         subject="your calculations"
         emptyState={{
           icon: Calculator,
-          title: filter.searchText ? 'No matching calculations' : 'No priced calculations',
+          title: searchText ? 'No matching calculations' : 'No priced calculations',
           message: `Calculations saved with a price in ${currency} are listed here.`,
         }}
         renderRecord={(calculation) => (

@@ -5,7 +5,7 @@ import { useQuotationList } from '../../store/queries/quotationQueries';
 import { Button } from '../ui/Button';
 import { GroupLabel } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
-import { PagedQueryList } from './PagedQueryList';
+import { PagedQueryList } from '../ui/PagedQueryList';
 import { QuotationRow } from './QuotationRow';
 import { NEW_QUOTATION_ID } from './quotationRoutes';
 

@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateLiveLineTotal } from '../../store/domain/quotationSchema';
-import { ResultRow } from '../calculator/ResultRow';
+import { calculateLiveLineTotal } from '../../store/domain/liveTotals';
 import { DecimalField, MoneyField } from '../form/DecimalField';
 import { FieldRow } from '../form/FieldRow';
 import { useFieldValue } from '../form/Form';
 import { TextField } from '../form/TextField';
 import { Card, CardHeader } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
 import { spacing } from '../ui/tokens';
 

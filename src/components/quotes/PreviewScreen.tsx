@@ -6,9 +6,8 @@ import { getPageWidthPx } from '../../store/domain/pdfDocument';
 import { useQuotationDocument } from '../../store/queries/quotationDocumentQueries';
 import { useServices } from '../../store/services/services';
 import { ActionBar, BarButton } from '../ui/ActionBar';
+import { RecordFallbackScreen } from '../ui/RecordFallbackScreen';
 import { Screen } from '../ui/Screen';
-import { QueryFallback } from '../ui/StateMessage';
-import { UnavailableRecord } from '../ui/UnavailableRecord';
 import { usePdfActions } from './usePdfActions';
 
 const TITLE = 'PDF preview';
@@ -20,15 +19,7 @@ export function PreviewScreen(): ReactNode {
   const { runAction, isRunning, failureNotice } = usePdfActions(id);
 
   if (typeof query.data !== 'object') {
-    return (
-      <Screen title={TITLE}>
-        {query.data ? (
-          <UnavailableRecord reason={query.data} />
-        ) : (
-          <QueryFallback query={query} subject="the preview" />
-        )}
-      </Screen>
-    );
+    return <RecordFallbackScreen title={TITLE} subject="the preview" query={query} reason={query.data} />;
   }
   const footer = (
     <>

@@ -2,9 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useQuotationSources } from '../../store/queries/quotationEditorQueries';
 import { createUuid } from '../../store/services/identifiers';
-import { Screen } from '../ui/Screen';
-import { QueryFallback } from '../ui/StateMessage';
-import { UnavailableRecord } from '../ui/UnavailableRecord';
+import { RecordFallbackScreen } from '../ui/RecordFallbackScreen';
 import { QuotationEditor } from './QuotationEditor';
 import { NEW_QUOTATION_ID } from './quotationRoutes';
 
@@ -15,13 +13,7 @@ function QuotationLoader({ id, isNew }: { id: string; isNew: boolean }): ReactNo
   const query = useQuotationSources(isNew ? undefined : id, calculationId);
   if (typeof query.data === 'object') return <QuotationEditor id={id} sources={query.data} />;
   return (
-    <Screen title="Quotation">
-      {query.data ? (
-        <UnavailableRecord reason={query.data} />
-      ) : (
-        <QueryFallback query={query} subject="this quotation" />
-      )}
-    </Screen>
+    <RecordFallbackScreen title="Quotation" subject="this quotation" query={query} reason={query.data} />
   );
 }
 

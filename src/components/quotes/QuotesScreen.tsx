@@ -6,10 +6,10 @@ import { useQuotationList } from '../../store/queries/quotationQueries';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { PagedQueryList } from '../ui/PagedQueryList';
 import { Screen } from '../ui/Screen';
 import { createStylesHook } from '../ui/theme';
 import { centeredColumn, spacing } from '../ui/tokens';
-import { PagedQueryList } from './PagedQueryList';
 import { QuotationRow } from './QuotationRow';
 import { NEW_QUOTATION_ID, openEditor } from './quotationRoutes';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NEXT_STATUSES, QUOTATION_STATUS_LABELS } from '../../store/domain/quotation';
-import { ResultText } from '../calculator/ResultText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ResultText } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { StatusBadge } from './StatusBadge';

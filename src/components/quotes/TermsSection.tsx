@@ -3,12 +3,12 @@ import { parseDecimalInRange } from '../../store/domain/input/fieldSchemas';
 import { RANGES } from '../../store/domain/limits';
 import { formatLocalDate } from '../../store/domain/localDate';
 import { getValidUntilDate } from '../../store/domain/quotation';
-import { ResultRow } from '../calculator/ResultRow';
 import { DecimalField } from '../form/DecimalField';
 import { FieldRow } from '../form/FieldRow';
 import { useFieldValue } from '../form/Form';
 import { TextField } from '../form/TextField';
 import { Card, CardHeader } from '../ui/Card';
+import { ResultRow } from '../ui/ResultRow';
 import { DateField } from './DateField';
 
 function ValidUntilRow(): ReactNode {

@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
 import { createContext, memo, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createLiveTotalsCalculator } from '../../store/domain/liveTotals';
 import type { QuotationTotals, QuotationValues } from '../../store/domain/quotation';
-import { createLiveTotalsCalculator } from '../../store/domain/quotationSchema';
-import { ResultRow } from '../calculator/ResultRow';
-import { ResultText } from '../calculator/ResultText';
 import { DecimalField } from '../form/DecimalField';
 import { useLiveFormState } from '../form/Form';
 import { Card, CardHeader, Divider } from '../ui/Card';
+import { ResultRow } from '../ui/ResultRow';
+import { ResultText } from '../ui/ResultText';
 import { Text } from '../ui/Text';
 import { useFormatter } from '../ui/formatterContext';
 import { MAX_BAR_FONT_SCALE } from '../ui/tokens';

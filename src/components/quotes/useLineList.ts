@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { CalculationListItem } from '../../store/domain/calculation';
 import { addCalculationLine } from '../../store/domain/openQuotation';
-import type { QuoteLine } from '../../store/domain/quotation';
 import { createUuid } from '../../store/services/identifiers';
+import { useListRemoval } from '../form/useListRemoval';
 import { showSnackbar } from '../ui/Snackbar';
 import { useFormatter } from '../ui/formatterContext';
 import { getPageIndex, LINES_PER_PAGE } from './LinePager';
@@ -18,11 +18,6 @@ interface LineList {
   addBlankLine: () => void;
   addCalculation: (calculation: CalculationListItem) => void;
   removeLine: (index: number) => void;
-}
-
-/** Returns `previousLines` in their order, keeping the edits and additions in `currentLines`. */
-function restoreLines(previousLines: QuoteLine[], currentLines: QuoteLine[]): QuoteLine[] {
-  return [...new Map([...previousLines, ...currentLines].map((line) => [line.id, line])).values()];
 }
 
 /** Adds, removes and pages the lines of `form`. A rejected submit turns to the page of the first invalid line. */
@@ -58,27 +53,7 @@ export function useLineList({ store, methods, inputs }: QuotationForm, startsAtL
     [store],
   );
 
-  // Consecutive removals share one Undo, because the second tap of a double tap removes the next line.
-  const removalRef = useRef<{ restoredLines: QuoteLine[]; remainingLines: QuoteLine[] } | null>(null);
-  const removeLine = useCallback(
-    (index: number) => {
-      inputs.finishEditing();
-      const { lines } = store.getState().values;
-      const restoredLines =
-        removalRef.current?.remainingLines === lines ? removalRef.current.restoredLines : lines;
-      methods.setValue(
-        'lines',
-        lines.filter((_line, lineIndex) => lineIndex !== index),
-      );
-      const remainingLines = store.getState().values.lines;
-      removalRef.current = { restoredLines, remainingLines };
-      const removedCount = restoredLines.length - remainingLines.length;
-      showSnackbar(removedCount === 1 ? `Line ${index + 1} removed` : `${removedCount} lines removed`, () =>
-        methods.setValue('lines', restoreLines(restoredLines, methods.getValues('lines'))),
-      );
-    },
-    [inputs, methods, store],
-  );
+  const removeLine = useListRemoval('lines', 'line');
 
   return {
     lineCount,

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { gsmCalculator } from '../../store/domain/calculators/gsm';
 import { BarResult } from '../calculator/BarResult';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
-import { ResultRow } from '../calculator/ResultRow';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { DecimalField } from '../form/DecimalField';
 import { Card, CardHeader } from '../ui/Card';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
 import { FlatSizeFields } from './FlatSizeFields';
 import { TOOL_CATALOG } from './toolCatalog';
@@ -24,7 +24,12 @@ function SampleArea(): ReactNode {
 
 export function GsmScreen(): ReactNode {
   return (
-    <CalculatorScreen calculator={gsmCalculator} title={TOOL_CATALOG.gsm.title} barResult={<GsmBarResult />}>
+    <CalculatorScreen
+      calculator={gsmCalculator}
+      title={TOOL_CATALOG.gsm.title}
+      unsavedEdits="discard"
+      barResult={<GsmBarResult />}
+    >
       <Card>
         <CardHeader title="Sample" />
         <DecimalField name="sampleWeight" label="Sample weight" unitLabel="g" />

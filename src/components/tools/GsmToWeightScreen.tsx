@@ -43,6 +43,7 @@ export function GsmToWeightScreen(): ReactNode {
     <CalculatorScreen
       calculator={gsmToWeightCalculator}
       title={TOOL_CATALOG.gsmWeight.title}
+      unsavedEdits="discard"
       barResult={<BatchBarResult />}
     >
       <Card>

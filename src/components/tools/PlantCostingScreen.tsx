@@ -5,12 +5,12 @@ import { BarResult } from '../calculator/BarResult';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
 import { CartonSizeFields } from '../calculator/CartonSizeFields';
 import { LayerFields, PlyField, useLayerLabels } from '../calculator/LayerFields';
-import { ResultRow } from '../calculator/ResultRow';
 import { ResultTable } from '../calculator/ResultTable';
 import { useCalculatorResult } from '../calculator/useCalculatorResult';
 import { DecimalField, MoneyField } from '../form/DecimalField';
 import { FieldRow } from '../form/FieldRow';
 import { Card, CardHeader, Divider } from '../ui/Card';
+import { ResultRow } from '../ui/ResultRow';
 import { useFormatter } from '../ui/formatterContext';
 import { TOOL_CATALOG } from './toolCatalog';
 

@@ -28,6 +28,7 @@ export function ReelDiameterScreen(): ReactNode {
     <CalculatorScreen
       calculator={reelDiameterCalculator}
       title={TOOL_CATALOG.reelDiameter.title}
+      unsavedEdits="discard"
       barResult={<WeightBarResult />}
     >
       <Card>

@@ -39,6 +39,7 @@ export function ReelToSheetsScreen(): ReactNode {
     <CalculatorScreen
       calculator={reelToSheetsCalculator}
       title={TOOL_CATALOG.reelSheets.title}
+      unsavedEdits="discard"
       barResult={<YieldBarResult />}
     >
       <Card>

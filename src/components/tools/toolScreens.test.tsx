@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { renderApp } from '../../../test/renderApp';
+import { listRenderedInputs, renderApp } from '../../../test/renderApp';
 
 async function renderTool(route) {
   const app = await renderApp(`/calculators/${route}`);
@@ -22,14 +22,12 @@ test.each([
   'deckle',
 ])('a key press on %s re-renders no other input', async (route) => {
   await renderTool(route);
-  // A render gives the host element a new props object.
-  const listInputProps = () => screen.getAllByTestId(/^field-/).map((input) => input.props);
-  for (const { testID } of listInputProps()) {
-    const previousProps = listInputProps();
-    fireEvent.changeText(screen.getByTestId(testID), /residual|core|density/.test(testID) ? '1' : '210');
-    finishDebounce();
-    const renderedProps = listInputProps().filter((props) => !previousProps.includes(props));
-    expect(renderedProps.map((props) => props.testID)).toEqual([testID]);
+  for (const testId of screen.getAllByTestId(/^field-/).map((input) => input.props.testID)) {
+    const renderedInputs = listRenderedInputs(() => {
+      fireEvent.changeText(screen.getByTestId(testId), /residual|core|density/.test(testId) ? '1' : '210');
+      finishDebounce();
+    });
+    expect(renderedInputs).toEqual([testId]);
   }
 });
 

@@ -13,6 +13,13 @@ interface QueryListProps<TRecord> {
   onEndReached?: () => void;
 }
 
+export const VIRTUALIZED_LIST_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  initialNumToRender: 12,
+  windowSize: 5,
+  onEndReachedThreshold: 2,
+} as const;
+
 /** A virtualised list of a query's records, with its empty, loading and failed states. */
 export function QueryList<TRecord extends { id: string }>({
   query,
@@ -29,10 +36,7 @@ export function QueryList<TRecord extends { id: string }>({
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => renderRecord(item)}
       ItemSeparatorComponent={Divider}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
-      windowSize={5}
-      onEndReachedThreshold={2}
+      {...VIRTUALIZED_LIST_PROPS}
       onEndReached={onEndReached}
     />
   );

@@ -16,10 +16,14 @@ const UNDO_DURATION_MS = 10_000;
 
 const useSnackbarStore = create<SnackbarState>(() => ({ notification: null }));
 
+let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
 /** Confirms a completed action on whichever screen has focus. */
 export function showSnackbar(message: string, onUndo?: () => void): void {
   useSnackbarStore.setState({ notification: { message, onUndo } });
   AccessibilityInfo.announceForAccessibility(message);
+  clearTimeout(timeoutId);
+  timeoutId = setTimeout(hideSnackbar, onUndo ? UNDO_DURATION_MS : DURATION_MS);
 }
 
 export function hideSnackbar(): void {
@@ -32,12 +36,10 @@ export function Snackbar(): ReactNode {
   const notification = useSnackbarStore((state) => (isFocused ? state.notification : null));
 
   useEffect(() => {
-    if (!notification) return;
-    const timeoutId = setTimeout(hideSnackbar, notification.onUndo ? UNDO_DURATION_MS : DURATION_MS);
+    // An undo belongs to the screen that offered it.
+    if (!notification?.onUndo) return;
     return () => {
-      clearTimeout(timeoutId);
-      // An undo belongs to the screen that offered it.
-      if (notification.onUndo && useSnackbarStore.getState().notification === notification) hideSnackbar();
+      if (useSnackbarStore.getState().notification === notification) hideSnackbar();
     };
   }, [notification]);
 

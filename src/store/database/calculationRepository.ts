@@ -10,9 +10,10 @@ import {
   type Tool,
 } from '../domain/calculation';
 import { UNITS } from '../domain/length';
-import { createSearchText, listSearchForms } from '../domain/searchText';
+import { createSearchText } from '../domain/searchText';
 import { jsonTextSchema, parseReadableRows } from '../domain/storedText';
 import type { Database } from './database';
+import { createSearchCondition } from './searchCondition';
 
 export const CALCULATION_LIST_COLUMNS = `id, tool, title, customer, currency, summary, quote_line AS quoteLine,
   format_version AS formatVersion, updated_at AS updatedAt`;
@@ -84,14 +85,19 @@ export async function listPricedCalculations(
   database: Database,
   { currency, searchText, pageSize, cursor }: PricedCalculationRequest,
 ): Promise<{ records: CalculationListItem[]; nextCursor: CalculationCursor | null }> {
-  const searchForms = listSearchForms(searchText);
-  const searchCondition = searchForms.map(() => 'instr(search_text, ?)').join(' OR ') || 'TRUE';
+  const search = createSearchCondition(searchText);
   const rows = await database.read((connection) =>
     connection.getAllAsync<CalculationCursor>(
       `SELECT ${CALCULATION_LIST_COLUMNS} FROM calculations
-       WHERE (updated_at, id) < (?, ?) AND (${searchCondition}) AND currency = ? AND quote_line IS NOT NULL
+       WHERE (updated_at, id) < (?, ?) AND ${search.sql} AND currency = ? AND quote_line IS NOT NULL
        ORDER BY updated_at DESC, id DESC LIMIT ?`,
-      [cursor?.updatedAt ?? Number.MAX_SAFE_INTEGER, cursor?.id ?? '', ...searchForms, currency, pageSize],
+      [
+        cursor?.updatedAt ?? Number.MAX_SAFE_INTEGER,
+        cursor?.id ?? '',
+        ...search.parameters,
+        currency,
+        pageSize,
+      ],
     ),
   );
   return {

@@ -2,12 +2,12 @@ import keyBy from 'lodash/keyBy';
 import { z } from 'zod';
 import type { HistoryFilter, HistoryRecord, RecordKind } from '../domain/history';
 import { addLocalDays, parseLocalDate } from '../domain/localDate';
-import { listSearchForms } from '../domain/searchText';
 import { parseReadableRows } from '../domain/storedText';
 import { CALCULATION_LIST_COLUMNS, calculationListRowSchema } from './calculationRepository';
 import type { SqlConnection, SqlParameters } from './connection';
 import type { Database } from './database';
 import { QUOTATION_LIST_COLUMNS, quotationListRowSchema } from './quotationRepository';
+import { createSearchCondition } from './searchCondition';
 
 export const HISTORY_PAGE_SIZE = 50;
 
@@ -59,10 +59,7 @@ function createKeySelect(kind: RecordKind, filter: HistoryFilter, cursor: Histor
   if (cursor) addCondition('(updated_at, id) < (?, ?)', cursor.updatedAt, cursor.id);
   else if (toDate) addCondition('updated_at < ?', parseLocalDate(addLocalDays(toDate, 1)).getTime());
 
-  const searchForms = listSearchForms(searchText);
-  if (searchForms.length > 0)
-    addCondition(`(${searchForms.map(() => 'instr(search_text, ?)').join(' OR ')})`, ...searchForms);
-  return joinFragments(fragments, ' AND ');
+  return joinFragments([...fragments, createSearchCondition(searchText)], ' AND ');
 }
 
 function selectKeys(

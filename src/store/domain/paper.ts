@@ -26,12 +26,12 @@ export interface RateAdjustment<TAmount = Decimal> {
 
 export function createPaperSchema(numberFormat: NumberFormat): z.ZodType<PaperValues, PaperValues> {
   const fields = createFieldSchemas(numberFormat);
-  const serializeDecimal = (value: Decimal | null): string => value?.toFixed() ?? '';
+
   return z.object({
     name: fields.lineText.min(1, 'Enter a name'),
-    gsm: fields.decimal(RANGES.gsm).transform(serializeDecimal),
-    burstFactor: fields.optionalDecimal(RANGES.burstFactor).transform(serializeDecimal),
-    ratePerKg: fields.decimal(RANGES.money).transform(serializeDecimal),
+    gsm: fields.decimalText(RANGES.gsm),
+    burstFactor: fields.optionalDecimal(RANGES.burstFactor).transform((value) => value?.toFixed() ?? ''),
+    ratePerKg: fields.decimalText(RANGES.money),
   });
 }
 

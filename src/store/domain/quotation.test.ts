@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { collectFieldErrors } from './input/fieldSchemas';
+import { createLiveTotalsCalculator } from './liveTotals';
 import { CANONICAL_FORMAT } from './numberFormat';
 import { openQuotation } from './openQuotation';
 import { calculateQuotationTotals, formatQuotationNumber, hasSameValues } from './quotation';
 import { createQuotationDocument } from './quotationDocument';
-import { createLiveTotalsCalculator, createQuotationSchema } from './quotationSchema';
+import { createQuotationSchema } from './quotationSchema';
 
 const openOptions = { lineId: 'copy', numberFormat: CANONICAL_FORMAT, currency: '$', today: '2026-03-10' };
 const emptySources = { quotation: null, latestTerms: null, calculation: null };

@@ -118,7 +118,7 @@ export function getValidUntilDate({
   return addLocalDays(date, Number(validityDays));
 }
 
-export function isSameLine(line: QuoteLine, other: QuoteLine | undefined): boolean {
+function isSameLine(line: QuoteLine, other: QuoteLine | undefined): boolean {
   return (
     line.id === other?.id &&
     line.description === other.description &&
@@ -137,4 +137,18 @@ export function hasSameValues(
     lines.length === otherLines.length &&
     lines.every((line, index) => isSameLine(line, otherLines[index]))
   );
+}
+
+/** Keeps the latest result of each line. The form clones every line on a key press, so identity is no cache key. */
+export function memoizeByLine<TResult>(
+  evaluateLine: (line: QuoteLine) => TResult,
+): (line: QuoteLine) => TResult {
+  const entriesById = new Map<string, QuoteLine & { result: TResult }>();
+  return (line) => {
+    const entry = entriesById.get(line.id);
+    if (entry && isSameLine(line, entry)) return entry.result;
+    const result = evaluateLine(line);
+    entriesById.set(line.id, { ...line, result });
+    return result;
+  };
 }

@@ -25,7 +25,7 @@ export function createPricingDefaultsSchema(
   numberFormat: NumberFormat,
 ): z.ZodType<PricingDefaults, PricingDefaults> {
   const fields = createFieldSchemas(numberFormat);
-  const percentageSchema = fields.decimal(RANGES.percentage).transform((value) => value.toFixed());
+  const percentageSchema = fields.decimalText(RANGES.percentage);
   return z.object({
     // A digit next to an amount would read as part of it.
     currency: fields.lineText

@@ -7,10 +7,10 @@ import {
 } from '../../../store/domain/calculators/deckle/deckleSearch';
 import { Decimal } from '../../../store/domain/decimal';
 import { formatTapeInches, type Unit } from '../../../store/domain/length';
-import { ResultText } from '../../calculator/ResultText';
 import { useFieldValue } from '../../form/Form';
 import { Card, CardHeader } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { ResultText } from '../../ui/ResultText';
 import { ListScrollArea } from '../../ui/ScrollArea';
 import { Text } from '../../ui/Text';
 import { useFormatter } from '../../ui/formatterContext';

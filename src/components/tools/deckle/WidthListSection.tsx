@@ -18,6 +18,7 @@ import { FieldMessage } from '../../form/FieldMessage';
 import { FieldRow } from '../../form/FieldRow';
 import { useLiveFormContext } from '../../form/Form';
 import { LengthField } from '../../form/LengthField';
+import { useListRemoval } from '../../form/useListRemoval';
 import { Button } from '../../ui/Button';
 import { Card, CardHeader } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -40,6 +41,7 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
   const entryCount = useStore(store, ({ values }) => (values as DeckleValues)[name].length);
   // A new object per addition, so that adding at the same index again moves the focus again.
   const [addedField, setAddedField] = useState<{ name: string }>();
+  const removeEntry = useListRemoval(name, entryName);
   const [isAddRefused, setIsAddRefused] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width >= TWO_COLUMN_WINDOW_WIDTH * fontScale ? 2 : 1;
@@ -50,17 +52,10 @@ export function WidthListSection({ name, title, addButtonTestId }: WidthListSect
 
   function addEntry(): void {
     const entries = getValues(name);
-    if (entries.length >= maxCount) return setIsAddRefused(true);
+    setIsAddRefused(entries.length >= maxCount);
+    if (entries.length >= maxCount) return;
     setValue(name, [...entries, createDefaultEntry(getValues('unit'))]);
     setAddedField({ name: `${name}.${entries.length}` });
-  }
-
-  function removeEntry(removedIndex: number): void {
-    const entries = getValues(name).filter((_entry, index) => index !== removedIndex);
-    // Fields are bound by index, so a focused field would go on to edit another width.
-    inputs.finishEditing();
-    setValue(name, entries);
-    setIsAddRefused(false);
   }
 
   const renderCell = (index: number): ReactNode => (

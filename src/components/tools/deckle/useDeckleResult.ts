@@ -8,8 +8,8 @@ import { useLiveFormContext } from '../../form/Form';
 const SEARCH_DELAY_MS = 60;
 
 /** The bar and the list share one search per input. */
-const searchInput = memoize(deckleCalculator.calculateResult);
-searchInput.cache = new WeakMap();
+const calculateCachedResult = memoize(deckleCalculator.calculateResult);
+calculateCachedResult.cache = new WeakMap();
 
 /** Returns the debounced search result. An invalid field makes it null at once, without the delay. */
 export function useDeckleResult(): DeckleResult | null {
@@ -28,5 +28,5 @@ export function useDeckleResult(): DeckleResult | null {
     };
   }, [store]);
 
-  return input ? searchInput(input as DeckleInput) : null;
+  return input ? calculateCachedResult(input as DeckleInput) : null;
 }

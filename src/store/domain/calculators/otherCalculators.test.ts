@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import get from 'lodash/get';
 import mapValues from 'lodash/mapValues';
-import { createCaseValues, evaluateValues, TEST_SETTINGS } from '../../../../test/calculatorCases';
+import { SAMPLE_SETTINGS } from '../../../../dev/sampleRecords';
+import { createCaseValues, listErrorMessages, evaluateValues } from '../../../../test/calculatorCases';
 import { getCase, otherCalculatorCases } from '../../../../test/cases';
 import { summarySchema } from '../calculation';
 import { roundDecimal, sumDecimals } from '../decimal';
 import { formatPlainDecimal } from '../format';
-import { collectFieldErrors } from '../input/fieldSchemas';
 import { convertFromMm } from '../length';
 import { getPriceDecimalPlaces } from '../money';
 import { CANONICAL_FORMAT } from '../numberFormat';
@@ -98,8 +98,7 @@ function evaluateCase(caseId, editedFields = {}) {
 
 function listMessages(caseId, editedFields, numberFormat = CANONICAL_FORMAT) {
   const { calculator, values } = editCase(caseId, editedFields);
-  const { error } = calculator.createSchema(numberFormat).safeParse(values);
-  return mapValues(collectFieldErrors(error?.issues ?? []), 'message');
+  return listErrorMessages(calculator, values, numberFormat);
 }
 
 function expectSum(addends, expectedSum) {
@@ -116,7 +115,7 @@ describe.each(['mm', 'in'])('defaults in %s', (defaultUnit) => {
   test.each(Object.entries(CALCULATORS))('%s has a storable summary and no price', (_route, calculator) => {
     const { input, result } = evaluateValues(
       calculator,
-      calculator.createDefaultValues({ ...TEST_SETTINGS, defaultUnit }),
+      calculator.createDefaultValues({ ...SAMPLE_SETTINGS, defaultUnit }),
     );
     expect(summarySchema.safeParse(calculator.formatSummary(input, result)).success).toBe(true);
     expect(calculator.createQuoteLine?.(input, result) ?? null).toBeNull();

@@ -34,7 +34,8 @@ import {
   type Calculator,
   type CommonValues,
 } from './calculator';
-import { calculateSinglePiecePrice, createSinglePieceLine } from './singlePiece';
+import { createPieceHeadline, createPricedLine } from './pricedPiece';
+import { calculateSinglePiecePrice } from './singlePiece';
 
 export const PLANT_PLIES = ['3', '5'] as const;
 
@@ -161,11 +162,9 @@ export const plantCostingCalculator: Calculator<PlantValues, PlantInput, PlantRe
     return {
       title: describeCartonSize(input),
       detail: `${describeBoard(input.layers)} · ${input.basis}`,
-      headline: price
-        ? { kind: 'unitPrice', value: price.unitPrice.toFixed(), caption: 'per box' }
-        : { kind: 'grams', value: boxWeightKg.toFixed(), caption: 'per box' },
+      headline: createPieceHeadline(price, boxWeightKg, 'per box'),
     };
   },
 
-  createQuoteLine: (input, { price }) => createSinglePieceLine(describeCarton(input), price),
+  createQuoteLine: (input, { price }) => createPricedLine(describeCarton(input), price),
 };

@@ -39,6 +39,7 @@ import {
   type FlatSizeInput,
   type FlatSizeValues,
 } from './flatSize';
+import { createPieceHeadline, createPricedLine } from './pricedPiece';
 
 export const SHEET_TYPES = ['pad', 'stiffener'] as const;
 type SheetType = (typeof SHEET_TYPES)[number];
@@ -129,19 +130,15 @@ export const sheetCalculator: Calculator<SheetValues, SheetInput, SheetResult> =
     return {
       title: describeSheet(input),
       detail: `${describeBoard(input.layers)} · ${describeCount(input.quantity, 'piece', 'pieces')}`,
-      headline: price
-        ? { kind: 'unitPrice', value: price.unitPrice.toFixed(), caption: 'per piece' }
-        : { kind: 'grams', value: pieceWeightKg.toFixed(), caption: 'per piece' },
+      headline: createPieceHeadline(price, pieceWeightKg, 'per piece'),
     };
   },
 
   createQuoteLine(input, { price }) {
-    return (
-      price && {
-        description: `${describeSheet(input)}, ${describeBoardPapers(input.layers)}`,
-        quantity: input.quantity.toFixed(),
-        unitPrice: price.unitPrice.toFixed(),
-      }
+    return createPricedLine(
+      `${describeSheet(input)}, ${describeBoardPapers(input.layers)}`,
+      price,
+      input.quantity,
     );
   },
 };

@@ -1,4 +1,3 @@
-import type { PricedLine } from '../calculation';
 import { Decimal, ZERO } from '../decimal';
 import { calculatePrice, type Price, type PricedPiece, type PricingInput } from '../pricing';
 
@@ -13,12 +12,4 @@ export function calculateSinglePiecePrice(
     conversionCostPerKg,
     marginPct,
   });
-}
-
-/** The quantity is 1, to be edited in the quotation. */
-export function createSinglePieceLine(
-  description: string,
-  price: Pick<Price, 'unitPrice'> | null,
-): PricedLine | null {
-  return price && { description, quantity: '1', unitPrice: price.unitPrice.toFixed() };
 }

@@ -22,7 +22,8 @@ import {
   type Calculator,
   type CommonValues,
 } from './calculator';
-import { calculateSinglePiecePrice, createSinglePieceLine } from './singlePiece';
+import { createPricedLine } from './pricedPiece';
+import { calculateSinglePiecePrice } from './singlePiece';
 
 /** `rollLength` is in metres and `reelWeight` in kilograms. */
 type RollExtent = { mode: 'gsm'; rollLength: Decimal } | { mode: 'reelWeight'; reelWeight: Decimal };
@@ -201,6 +202,6 @@ export const twoPlyRollCalculator: Calculator<RollValues, RollInput, RollResult>
 
   createQuoteLine(input, result) {
     const description = `Roll ${describeRollSize(input, result)}, ${describeBoardPapers(listLayers(input))}`;
-    return createSinglePieceLine(description, result.rollPrice);
+    return createPricedLine(description, result.rollPrice);
   },
 };

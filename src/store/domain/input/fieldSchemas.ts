@@ -11,6 +11,8 @@ import type { ParseResult } from './parseResult';
 /** Schemas for canonical field text. The optional variants read blank as null. */
 export interface FieldSchemas {
   decimal: (range: NumericRange) => z.ZodType<Decimal, string>;
+  /** Gives the number as the canonical text that is stored. */
+  decimalText: (range: NumericRange) => z.ZodType<string, string>;
   optionalDecimal: (range: NumericRange) => z.ZodType<Decimal | null, string>;
   length: (range: NumericRange) => z.ZodType<Length, LengthEntry>;
   optionalLength: (range: NumericRange) => z.ZodType<Length | null, LengthEntry>;
@@ -64,9 +66,12 @@ export function createFieldSchemas(numberFormat: NumberFormat): FieldSchemas {
     return z.string().trim().max(maxLength, message);
   }
 
+  const decimal: FieldSchemas['decimal'] = (range) =>
+    z.string().transform((text, context) => unwrapResult(parseDecimalInRange(text, range), context));
+
   return {
-    decimal: (range) =>
-      z.string().transform((text, context) => unwrapResult(parseDecimalInRange(text, range), context)),
+    decimal,
+    decimalText: (range) => decimal(range).transform((value) => value.toFixed()),
     optionalDecimal: (range) =>
       z
         .string()

@@ -19,14 +19,15 @@ function removeUnitLabel(text: string, unitLabel: string): string {
   if (!symbol || text.length > MAX_NUMERIC_TEXT_LENGTH) return text;
   const prefix = /[a-z]$/i.test(symbol) ? `${symbol}\\.?` : symbol;
   const suffix = divisor ? `(${symbol})?\\s*(/\\s*${divisor})?` : symbol;
-  const numberText = text.replace(new RegExp(`^\\s*${prefix}|${suffix}\\s*$`, 'gi'), '');
+  const numberText = text.replace(new RegExp(`^\\s*${prefix}|(?<![a-z])${suffix}\\s*$`, 'gi'), '');
   return numberText.trim() === '' ? text : numberText;
 }
 
 /** Converts typed text to the canonical text that forms and storage hold. */
 export function canonicalizeDecimalText(text: string, options: DecimalParseOptions, unitLabel = ''): string {
-  const result = parseDecimal(removeUnitLabel(text, unitLabel), options);
-  return result.isValid ? result.canonicalText : canonicalizeInvalidText(text, options.numberFormat);
+  const numberText = removeUnitLabel(text, unitLabel);
+  const result = parseDecimal(numberText, options);
+  return result.isValid ? result.canonicalText : canonicalizeInvalidText(numberText, options.numberFormat);
 }
 
 /** Converts typed text to the entry that forms and storage hold. */

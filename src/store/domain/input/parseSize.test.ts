@@ -20,6 +20,7 @@ test.each([
   ['30W x 25H x 40L cm', 'mm', '40 cm|30 cm|25 cm'],
   ['Width: 300 x length = 400 x 250', 'mm', '400|300|250'],
   ['8" (H) x 12" (L) x 10" (B)', 'in', '12|10|8'],
+  ['L.400 x W. 300 x H-250', 'mm', '400|300|250'],
   ['400,5x300x250', 'mm', '400.5|300|250'],
 ])('reads %j on a %s screen', (text, unit, expected) => {
   expect(readSize(text, unit)).toBe(expected);

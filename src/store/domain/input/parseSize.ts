@@ -23,7 +23,7 @@ interface SizePart extends LengthTextParts {
 /** "B" is breadth, the usual word for width in South Asian enquiries. */
 const NAMES_BY_INITIAL: Record<string, DimensionName> = { l: 'length', w: 'width', b: 'width', h: 'height' };
 const LABEL_SOURCE = '\\(?(length|width|breadth|height|[lwbh])\\)?';
-const LEADING_LABEL_PATTERN = new RegExp(`^${LABEL_SOURCE} ?[:=]? ?`, 'i');
+const LEADING_LABEL_PATTERN = new RegExp(`^${LABEL_SOURCE}\\.? ?[:=-]? ?`, 'i');
 const TRAILING_LABEL_PATTERN = new RegExp(` ?${LABEL_SOURCE}$`, 'i');
 const SEPARATOR_PATTERN = /[x×✕*\t]/i;
 

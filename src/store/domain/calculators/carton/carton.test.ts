@@ -1,11 +1,15 @@
 import { assert, constantFrom, integer, option, property, record } from 'fast-check';
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import { createCaseValues, evaluateValues, extractNumberText } from '../../../../../test/calculatorCases';
+import {
+  createCaseValues,
+  listErrorMessages,
+  evaluateValues,
+  extractNumberText,
+} from '../../../../../test/calculatorCases';
 import { cartonCases, getCase } from '../../../../../test/cases';
 import { Decimal, sumDecimals } from '../../decimal';
 import { createFormatter } from '../../format';
-import { collectFieldErrors } from '../../input/fieldSchemas';
 import { formatMixedNumber } from '../../length';
 import { CANONICAL_FORMAT } from '../../numberFormat';
 import { cartonCalculator } from './carton';
@@ -19,10 +23,7 @@ function extendCase(testCase, fields, options = {}) {
 }
 
 function listErrors(testCase) {
-  const { error } = cartonCalculator
-    .createSchema(CANONICAL_FORMAT)
-    .safeParse(createCaseValues(cartonCalculator, testCase));
-  return mapValues(collectFieldErrors(error?.issues ?? []), 'message');
+  return listErrorMessages(cartonCalculator, createCaseValues(cartonCalculator, testCase));
 }
 
 test.each(cartonCases)('$id matches to the last digit', (testCase) => {

@@ -7,6 +7,7 @@ import { createDefaultEntry } from '../../length';
 import { listMissingBoardRates } from '../../missingRates';
 import { createDefaultPricingValues } from '../../pricing';
 import { createDefaultCommonValues, type Calculator } from '../calculator';
+import { createPieceHeadline, createPricedLine } from '../pricedPiece';
 import { calculateCarton, type CartonResult } from './cartonResult';
 import {
   createBlankAllowances,
@@ -51,19 +52,11 @@ export const cartonCalculator: Calculator<CartonValues, CartonInput, CartonResul
       detail: [describeBoard(input.layers), input.basis, describeCount(input.quantity, 'box', 'boxes')].join(
         ' · ',
       ),
-      headline: price
-        ? { kind: 'unitPrice', value: price.unitPrice.toFixed(), caption: 'per box' }
-        : { kind: 'grams', value: boxWeightKg.toFixed(), caption: 'per box' },
+      headline: createPieceHeadline(price, boxWeightKg, 'per box'),
     };
   },
 
   createQuoteLine(input, { price }) {
-    return (
-      price && {
-        description: describeCarton(input),
-        quantity: input.quantity.toFixed(),
-        unitPrice: price.unitPrice.toFixed(),
-      }
-    );
+    return createPricedLine(describeCarton(input), price, input.quantity);
   },
 };

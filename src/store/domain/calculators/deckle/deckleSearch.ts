@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { calculatePercentage, sumDecimals, type Decimal } from '../../decimal';
 
-export const MAX_LISTED_COMBINATIONS = 500;
+const MAX_LISTED_COMBINATIONS = 500;
 
 export interface DeckleProblem {
   reelWidthsMm: readonly Decimal[];

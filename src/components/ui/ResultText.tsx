@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Text, type TextProps } from '../ui/Text';
+import { Text, type TextProps } from './Text';
 
 export interface ResultProps {
   /** Forms the test id `result-<name>`; unique on a screen. */

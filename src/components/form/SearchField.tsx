@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_MULTILINE_TEXT_LENGTH } from '../../store/domain/limits';
-import { useFieldStyles } from '../form/fieldStyles';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { useInputThemeProps } from '../ui/theme';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
+import { useFieldStyles } from './fieldStyles';
 
 interface SearchFieldProps {
   /** Read by screen readers. */

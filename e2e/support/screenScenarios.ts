@@ -4,9 +4,9 @@ import { addPaperFromLayer, adjustPaperRates, openCartonCase, reopenLatestCarton
 
 const LONG_NAME = 'International Fresh Produce Exporters and Cold Storage Private Limited, Unit 2';
 
-/** Each tour starts from an empty app and calls `inspect(name)` in every state that it reaches. */
-export const SCREEN_TOURS = {
-  async empty(app, inspect) {
+/** Each scenario starts from an empty app and calls `inspectState(name)` in every state that it reaches. */
+export const SCREEN_SCENARIOS = {
+  async empty(app, inspectState) {
     for (const route of [
       '',
       'quotes',
@@ -22,14 +22,14 @@ export const SCREEN_TOURS = {
       'unknown',
     ]) {
       await app.openRoute(`/${route}`);
-      await inspect(route || 'hub');
+      await inspectState(route || 'hub');
     }
     await app.openRoute('/settings');
     await app.pressAction('openPricingDefaults');
-    await inspect('pricing defaults');
+    await inspectState('pricing defaults');
   },
 
-  async carton(app, inspect) {
+  async carton(app, inspectState) {
     await openCartonCase(app, 'production-random-6');
     await app.fillFields({
       quantity: '100000000',
@@ -39,32 +39,32 @@ export const SCREEN_TOURS = {
     });
     await addPaperFromLayer(app, 0, LONG_NAME);
     await app.getField('width').tap();
-    await inspect('keypad');
+    await inspectState('keypad');
     await app.saveCalculation();
     await app.fillFields({ height: '115/16' });
-    await inspect('correction');
+    await inspectState('correction');
     await app.getById('select-layers.1.flute').click();
-    await inspect('paper picker');
+    await inspectState('paper picker');
     await app.pressAction('addPaper');
     await app.pressAction('confirm');
-    await inspect('paper form');
+    await inspectState('paper form');
     await adjustPaperRates(app, '3');
-    await inspect('papers');
+    await inspectState('papers');
     await reopenLatestCarton(app);
-    await inspect('repriced');
+    await inspectState('repriced');
     await app.pressAction('openMenu');
-    await inspect('menu');
+    await inspectState('menu');
     for (const [route, rowTestId] of [
       ['/', 'row-recentCarton'],
       ['/history', 'row-record'],
     ]) {
       await app.openRoute(route);
       await expect(app.getById(rowTestId)).toBeVisible();
-      await inspect(rowTestId);
+      await inspectState(rowTestId);
     }
   },
 
-  async quotation(app, inspect) {
+  async quotation(app, inspectState) {
     await openCartonCase(app, 'export-on-900-reel');
     await app.fillFields({ customer: LONG_NAME });
     await app.pressAction('addToQuote');
@@ -74,31 +74,30 @@ export const SCREEN_TOURS = {
       'lines.1.quantity': '100000000',
       'lines.1.unitPrice': '1234.5678',
     });
-    await inspect('lines');
+    await inspectState('lines');
     await app.pressAction('save');
     await expect(app.getResult('quoteNumber')).toHaveText('Q-0001');
     await app.getResult('quoteNumber').scrollIntoViewIfNeeded();
-    await inspect('editor');
+    await inspectState('editor');
     await app.pressAction('addCalculation');
-    await inspect('calculation picker');
+    await inspectState('calculation picker');
     await app.pressAction('closeDialog');
     await app.pressAction('preview');
     await expect(app.getById('action-print')).toBeVisible();
-    await inspect('preview');
+    await inspectState('preview');
     await app.openRoute('/quotes');
     await expect(app.getById('row-quotation')).toBeVisible();
-    await inspect('list');
+    await inspectState('list');
     await reopenLatestCarton(app);
     await app.pressAction('addToQuote');
     await expect(app.getById('action-closeDialog')).toBeVisible();
-    await inspect('draft picker');
+    await inspectState('draft picker');
   },
 
-  async tools(app, inspect) {
+  async tools(app, inspectState) {
     for (const testCase of otherCalculatorCases.filter(({ id }) => id.includes('random-1'))) {
-      await app.openTool(testCase.tool);
-      if (testCase.tool !== 'deckle') await app.enterCase(testCase);
-      await inspect(testCase.id);
+      await app.openCase(testCase);
+      await inspectState(testCase.id);
     }
   },
 };

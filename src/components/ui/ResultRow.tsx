@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
 import { ResultText, type ResultProps } from './ResultText';
+import { Text } from './Text';
+import { spacing } from './tokens';
 
 interface ResultRowProps extends ResultProps {
   label: string;
