@@ -147,3 +147,15 @@ test('board tools use the flute factors from Settings, and a saved roll can be s
   await app.pressAction('showAsSaved');
   await app.expectResults({ combinedGsm: '312' });
 });
+
+for (const [caseId, quantity, unitPrice] of [
+  ['sheet-random-0-0', '1000', '3.15'],
+  ['two-ply-roll-random-0-2', '1', '19304.93'],
+  ['plant-costing-random-0-3', '1', '40.39'],
+]) {
+  test(`Add to Quote copies the price of ${caseId}`, async ({ app }) => {
+    await openCase(app, getCase(caseId));
+    await app.pressAction('addToQuote');
+    await expectFieldValues(app, { 'lines.0.quantity': quantity, 'lines.0.unitPrice': unitPrice });
+  });
+}
