@@ -5,14 +5,12 @@ import { test } from './support/app';
 
 /** Reads every field, chosen option and result of the visible screen, and the first five rows of a deckle list. */
 function readScreen(app) {
-  return app
-    .getById(/^(field|option|result)-(?!combinations\.([5-9]|\d\d))/)
-    .evaluateAll((elements) =>
-      elements.map((element) => [
-        element.dataset.testid,
-        element.ariaChecked ?? element.value ?? element.textContent,
-      ]),
-    );
+  return app.getById(/^(field|option|result)-(?!combinations\.([5-9]|\d\d))/).evaluateAll((elements) =>
+    elements
+      .map((element) => [element.dataset.testid, element.ariaChecked ?? element.value ?? element.textContent])
+      // Recycled list rows are not in document order.
+      .sort(),
+  );
 }
 
 async function reopenOnlyRecord(app) {

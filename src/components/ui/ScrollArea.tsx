@@ -1,3 +1,4 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
   useCallback,
@@ -7,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { centeredColumn, spacing } from './tokens';
 
 interface ScrollAreaControl {
@@ -15,13 +16,18 @@ interface ScrollAreaControl {
   keepVisible: (view: View | null) => void;
 }
 
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'keyboardShouldPersistTaps' | 'scrollEventThrottle' | 'onScroll' | 'onLayout'
+>;
+
 export const ScrollAreaContext = createContext<ScrollAreaControl | null>(null);
 
 /** Returns the column of `children`, which must start the scrolling content, and the props of its scroll view. */
 function useScrollColumn(
   children: ReactNode,
   scrollToOffset: (offset: number) => void,
-): { column: ReactElement; scrollProps: ScrollViewProps } {
+): { column: ReactElement; scrollProps: ScrollProps } {
   const contentRef = useRef<View>(null);
   const targetRef = useRef<View | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
@@ -79,38 +85,25 @@ export function ScrollArea({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-interface ListScrollAreaProps<TItem> extends PropsWithChildren {
-  items: readonly TItem[];
-  renderItem: (item: TItem, index: number) => ReactElement;
-}
+type ListScrollAreaProps<TItem> = PropsWithChildren<Pick<FlashListProps<TItem>, 'data' | 'renderItem'>>;
 
 /** A `ScrollArea` whose `children` are followed by a virtualised list. */
-export function ListScrollArea<TItem extends object>({
-  items,
-  renderItem,
-  children,
-}: ListScrollAreaProps<TItem>): ReactNode {
-  const listRef = useRef<FlatList<TItem | null>>(null);
+export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollAreaProps<TItem>): ReactNode {
+  const listRef = useRef<FlashListRef<TItem>>(null);
   const scrollToOffset = useCallback(
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
   const { column, scrollProps } = useScrollColumn(children, scrollToOffset);
   return (
-    <FlatList
+    <FlashList
+      {...listProps}
       {...scrollProps}
       ref={listRef}
-      // The column is cell 0, which is never unmounted. As a ListHeaderComponent taller than the render window,
-      // it would leave no cell in that window, and FlatList would then mount every item.
-      data={[null, ...items]}
-      keyExtractor={(_item, index) => String(index)}
-      renderItem={({ item, index }) =>
-        item ? renderItem(item, index - 1) : <View style={styles.container}>{column}</View>
-      }
-      initialNumToRender={6}
-      windowSize={5}
-      // Android takes the focus from an input that is clipped.
-      removeClippedSubviews={false}
+      ListHeaderComponent={column}
+      ListHeaderComponentStyle={styles.container}
+      // The default holds a row in place, which would move the focused field when the column resizes.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

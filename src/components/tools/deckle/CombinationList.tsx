@@ -1,3 +1,4 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -71,8 +72,8 @@ const CombinationRow = memo(function CombinationRow({
   );
 });
 
-function renderCombination(combination: Combination, index: number): ReactElement {
-  return <CombinationRow combination={combination} index={index} />;
+function renderCombination({ item, index }: ListRenderItemInfo<Combination>): ReactElement {
+  return <CombinationRow combination={item} index={index} />;
 }
 
 function ListHeading({ result }: { result: DeckleResult | null }): ReactNode {
@@ -103,7 +104,7 @@ function ListHeading({ result }: { result: DeckleResult | null }): ReactNode {
 export function CombinationList({ children }: PropsWithChildren): ReactNode {
   const result = useDeckleResult();
   return (
-    <ListScrollArea items={result?.combinations ?? []} renderItem={renderCombination}>
+    <ListScrollArea data={result?.combinations ?? []} renderItem={renderCombination}>
       {children}
       <ListHeading result={result} />
     </ListScrollArea>
