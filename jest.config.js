@@ -3,6 +3,7 @@ const transformedPackages = [
   '@react-native',
   'expo',
   '@expo',
+  '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
   'nanoid',

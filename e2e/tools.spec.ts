@@ -37,6 +37,7 @@ for (const testCase of uniqBy(inchCases, ({ tool, options }) => tool + options.m
 
     await reopenOnlyRecord(app);
     await app.expectFieldValues(testCase.fields);
+    await app.expandSections();
     await expect.poll(() => readScreen(app)).toEqual(savedScreen);
   });
 }
@@ -152,8 +153,8 @@ for (const [caseId, quantity, unitPrice] of [
   ['plant-costing-random-0-3', '1', '40.39'],
 ]) {
   test(`Add to Quote copies the price of ${caseId}`, async ({ app }) => {
-    await openCase(app, getCase(caseId));
+    await app.openCase(getCase(caseId));
     await app.pressAction('addToQuote');
-    await expectFieldValues(app, { 'lines.0.quantity': quantity, 'lines.0.unitPrice': unitPrice });
+    await app.expectFieldValues({ 'lines.0.quantity': quantity, 'lines.0.unitPrice': unitPrice });
   });
 }

@@ -13,6 +13,7 @@ interface QueryListProps<TRecord> {
   onEndReached?: () => void;
 }
 
+/** Record lists are FlatLists: FlashList measures the rows of a hidden tab as zero high, and then mounts them all. */
 export const VIRTUALIZED_LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   initialNumToRender: 12,

@@ -87,7 +87,10 @@ export function ScrollArea({ children }: PropsWithChildren): ReactNode {
 
 type ListScrollAreaProps<TItem> = PropsWithChildren<Pick<FlashListProps<TItem>, 'data' | 'renderItem'>>;
 
-/** A `ScrollArea` whose `children` are followed by a virtualised list. */
+/**
+ * A `ScrollArea` whose `children` are followed by a virtualised list. FlatList stops rendering rows below a header that
+ * is taller than its render window, so this is a FlashList.
+ */
 export function ListScrollArea<TItem>({ children, ...listProps }: ListScrollAreaProps<TItem>): ReactNode {
   const listRef = useRef<FlashListRef<TItem>>(null);
   const scrollToOffset = useCallback(
