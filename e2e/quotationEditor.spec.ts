@@ -202,3 +202,16 @@ test('the list pages to its last row, and shows a damaged quotation as unreadabl
   await unreadableRow.click();
   await expect(page.getByRole('heading', { name: 'Unreadable record' })).toBeVisible();
 });
+
+test('a status change that finishes after the next Save still reaches the editor', async ({ app, page }) => {
+  await openSampleQuotation(app);
+  await page.evaluate(() => {
+    const connection = window.previewConnection;
+    const execAsync = connection.execAsync.bind(connection);
+    const writeGate = new Promise((resolve) => (window.releaseWrites = resolve));
+    connection.execAsync = (sql) => writeGate.then(() => execAsync(sql));
+  });
+  for (const action of ['markSent', 'save']) await app.pressAction(action);
+  await page.evaluate(() => window.releaseWrites());
+  await expect(app.getResult('status')).toHaveText('Sent');
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import noop from 'lodash/noop';
 import { useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { getLocalDate } from '../../store/domain/localDate';
@@ -91,15 +92,11 @@ export function useQuotationEditor(id: string, sources: QuotationSources): Quota
   }
 
   function writeStatus(status: QuotationStatus, onUndo?: () => void): void {
-    statusMutation.mutate(
-      { id, status },
-      {
-        onSuccess(item) {
-          stateStore.setState({ saved: item });
-          showSnackbar(`Marked ${QUOTATION_STATUS_LABELS[status]}`, onUndo);
-        },
-      },
-    );
+    // A callback passed to `mutate` would be dropped if Save or Share reset the mutation during the write.
+    statusMutation.mutateAsync({ id, status }).then((item) => {
+      stateStore.setState({ saved: item });
+      showSnackbar(`Marked ${QUOTATION_STATUS_LABELS[status]}`, onUndo);
+    }, noop);
   }
 
   return {

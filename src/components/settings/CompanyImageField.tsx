@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { ReactNode } from 'react';
 import { Image, Linking, View } from 'react-native';
 import { MAX_IMAGE_MEGABYTES } from '../../store/domain/companyProfile';
@@ -27,9 +28,9 @@ export function CompanyImageField({ name, title, hint }: CompanyImageFieldProps)
   const pickLabel = fileName ? 'Replace' : 'Choose';
 
   const pickImage = (): void =>
-    picker.mutate(undefined, {
-      onSuccess: (result) => result.status === 'picked' && setFileName(result.fileName),
-    });
+    void picker
+      .mutateAsync()
+      .then((result) => result.status === 'picked' && setFileName(result.fileName), noop);
 
   function removeImage(): void {
     picker.reset();
