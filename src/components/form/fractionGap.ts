@@ -7,7 +7,7 @@ const wideSpaceStyle = { wordSpacing: '0.25em' } as TextStyle;
 
 /** The font's space is so narrow that "9 1/2" would read as "91/2" in an input. */
 export function widenFractionGaps(text: string): { value: string; style?: TextStyle } {
-  const parts = text.split(/ (?=\d+\/\d)/);
+  const parts = text.split(/(?<=\d) (?=\d+\/\d)/);
   return { value: parts.join(WIDE_SPACE), style: parts.length > 1 ? wideSpaceStyle : undefined };
 }
 

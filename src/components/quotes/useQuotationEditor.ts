@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import noop from 'lodash/noop';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { getLocalDate } from '../../store/domain/localDate';
 import {
@@ -117,6 +117,7 @@ export function useQuotationEditor(id: string, sources: QuotationSources): Quota
   };
 }
 
+/** Deferred, because arming the leave guard re-renders the navigator, which would delay the total. */
 export function useHasUnsavedChanges({ form, baselineValues }: QuotationController): boolean {
-  return useStore(form.store, ({ values }) => !hasSameValues(values, baselineValues));
+  return useDeferredValue(useStore(form.store, ({ values }) => !hasSameValues(values, baselineValues)));
 }

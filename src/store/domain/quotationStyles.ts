@@ -40,6 +40,8 @@ header + h1 { margin-top: 16pt; }
 .lines .description { width: 100%; min-width: 90pt; }
 /* WebKit ignores break-inside on a table row, but honours it on a block inside a cell. */
 .lines .text { break-inside: avoid; page-break-inside: avoid; }
+/* The description takes the remaining width, so the table need not measure its text. */
+.lines .text { contain: inline-size; }
 .number { font-variant-numeric: tabular-nums; text-align: right; }
 
 .totals { margin-top: 6pt; text-align: right; break-before: avoid; }
