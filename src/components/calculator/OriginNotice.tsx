@@ -6,24 +6,16 @@ import { Notice } from '../ui/Notice';
 import { useFormatter } from '../ui/formatterContext';
 import { useHasEdits, type CalculatorController } from './useCalculator';
 
-/** Explains values that are neither the defaults nor the record as saved: a restored draft, or current rates. */
-export function OriginNotice<TValues extends CommonValues>({
+function RepricingNotice<TValues extends CommonValues>({
   controller,
 }: {
   controller: CalculatorController<TValues>;
 }): ReactNode {
-  const { saved, repricing, isShowingSavedRates, isDraftRestored } = controller.origin;
+  const { saved, repricing, isShowingSavedRates } = controller.origin;
   const hasEdits = useHasEdits(controller);
   const savedFormatter = useFormatter(saved?.currency);
   const { currency, formatFigure, localizeText } = useFormatter(useSettings().currency);
 
-  if (isDraftRestored) {
-    return (
-      <Notice tone="info" testID="notice-draft" message="Unsaved draft restored">
-        <Button label="Start new" variant="plain" testID="action-startNew" onPress={controller.resetForm} />
-      </Notice>
-    );
-  }
   if (!saved || !repricing) return null;
 
   const savedFigure = savedFormatter.formatFigure(repricing.savedHeadline);
@@ -53,4 +45,22 @@ export function OriginNotice<TValues extends CommonValues>({
       />
     </Notice>
   );
+}
+
+/** Explains values that are neither the defaults nor the record as saved: a restored draft, or current rates. */
+export function OriginNotice<TValues extends CommonValues>({
+  controller,
+}: {
+  controller: CalculatorController<TValues>;
+}): ReactNode {
+  const { repricing, isDraftRestored } = controller.origin;
+  if (isDraftRestored) {
+    return (
+      <Notice tone="info" testID="notice-draft" message="Unsaved draft restored">
+        <Button label="Start new" variant="plain" testID="action-startNew" onPress={controller.resetForm} />
+      </Notice>
+    );
+  }
+  // `RepricingNotice` compares the whole form on each key, so it is mounted only when it is shown.
+  return repricing && <RepricingNotice controller={controller} />;
 }
