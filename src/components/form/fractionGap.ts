@@ -1,4 +1,5 @@
 import { Platform, type TextStyle } from 'react-native';
+import { FRACTION_SPACE_PATTERN } from '../../store/domain/length';
 
 /** Native inputs lack `wordSpacing`, so they show an en space. It has the length of a space, so selections hold. */
 const WIDE_SPACE = Platform.select({ native: '\u2002', default: ' ' });
@@ -7,7 +8,7 @@ const wideSpaceStyle = { wordSpacing: '0.25em' } as TextStyle;
 
 /** The font's space is so narrow that "9 1/2" would read as "91/2" in an input. */
 export function widenFractionGaps(text: string): { value: string; style?: TextStyle } {
-  const parts = text.split(/(?<=\d) (?=\d+\/\d)/);
+  const parts = text.split(FRACTION_SPACE_PATTERN);
   return { value: parts.join(WIDE_SPACE), style: parts.length > 1 ? wideSpaceStyle : undefined };
 }
 

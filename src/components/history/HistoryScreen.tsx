@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { QUOTATION_DELETE_MESSAGE } from '../../store/domain/quotation';
 import { useDeleteCalculation } from '../../store/queries/calculationQueries';
 import { useDeleteQuotation } from '../../store/queries/quotationQueries';
 import { SearchField } from '../form/SearchField';
@@ -13,7 +14,7 @@ import { useHistoryFilter } from './useHistoryFilter';
 
 const DELETE_MESSAGES = {
   calculation: 'This cannot be undone. Quotations that use its price keep their lines.',
-  quotation: 'This cannot be undone. Its number will not be used again.',
+  quotation: QUOTATION_DELETE_MESSAGE,
 };
 
 function DeleteRecordDialog({

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
+import { QUOTATION_DELETE_MESSAGE } from '../../store/domain/quotation';
 import { useDeleteQuotation } from '../../store/queries/quotationQueries';
 import { DeleteDialog } from '../ui/DeleteDialog';
 import { IconButton } from '../ui/IconButton';
@@ -32,7 +33,7 @@ export function ExitControls({ controller }: { controller: QuotationController }
       {saved && isConfirming && (
         <DeleteDialog
           subject={`quotation ${saved.number}`}
-          message="This cannot be undone. Its number will not be used again."
+          message={QUOTATION_DELETE_MESSAGE}
           onDelete={() => deleteQuotation(id)}
           onClose={() => setIsConfirming(false)}
         />

@@ -7,6 +7,7 @@ import {
   type TextStyle,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { FRACTION_SPACE_PATTERN } from '../../store/domain/length';
 import type { ColorName } from './colors';
 import { createStylesHook } from './theme';
 import { fontFamily, typeScale } from './tokens';
@@ -17,23 +18,20 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-const FRACTION_SPACE_PATTERN = /(?<=\d)( )(?=\d+\/\d)/;
-
 /** A line must not break inside a mixed number. Native text lacks `whiteSpace`, so it gets a no-break space. */
 const FRACTION_SPACE = Platform.select({ native: '\u00a0', default: ' ' });
 
 /** The font's space is so narrow that "9 1/2" would read as "91/2". */
 function widenFractionGaps(children: ReactNode): ReactNode {
   if (typeof children !== 'string' || !FRACTION_SPACE_PATTERN.test(children)) return children;
-  return children.split(FRACTION_SPACE_PATTERN).map((part, index) =>
-    index % 2 === 0 ? (
-      part
-    ) : (
+  return children.split(FRACTION_SPACE_PATTERN).flatMap((part, index) => [
+    index > 0 && (
       <NativeText key={index} style={styles.fractionGap}>
         {FRACTION_SPACE}
       </NativeText>
     ),
-  );
+    part,
+  ]);
 }
 
 export const Text = memo(function Text({

@@ -20,6 +20,9 @@ export interface Length {
 
 export const FRACTION_DENOMINATORS: readonly number[] = [2, 4, 8, 16, 32, 64];
 
+/** Matches the space between the whole part and the fraction of a mixed number. */
+export const FRACTION_SPACE_PATTERN = /(?<=\d) (?=\d+\/\d)/;
+
 const MM_PER_UNIT: Record<LengthUnit, Decimal> = {
   mm: new Decimal(1),
   cm: new Decimal(10),

@@ -24,6 +24,8 @@ export const NEXT_STATUSES: Record<QuotationStatus, readonly QuotationStatus[]> 
   rejected: [],
 };
 
+export const QUOTATION_DELETE_MESSAGE = 'This cannot be undone. Its number will not be used again.';
+
 /** `quantity` and `unitPrice` are canonical text. */
 export interface QuoteLine {
   id: string;
